@@ -27,3 +27,5 @@ export interface MotionEstimate extends SpecificForce {
 }
 
 export const MAX_HANDLING_DETECTION_DELAY_MS = 2000;
+
+export const GRAVITY_MPS2 = 9.80665;

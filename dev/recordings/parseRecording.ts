@@ -1,0 +1,108 @@
+import Papa from 'papaparse';
+import type { MotionSample } from '../../src/api/services';
+
+const COLUMNS = ['t_ms', 'ax', 'ay', 'az', 'gx', 'gy', 'gz'] as const;
+type Column = (typeof COLUMNS)[number];
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const NON_FINITE_PATTERN = /^[+-]?(nan|inf|infinity)$/i;
+
+/** Bounds the search for the header below title rows. */
+const MAX_HEADER_ROW = 20;
+
+interface Header {
+  delimiter: string;
+  rowIndex: number;
+  names: string[];
+}
+
+function countKnownColumns({ names }: Header): number {
+  return COLUMNS.filter(column => names.includes(column)).length;
+}
+
+/** The header is the row, and the delimiter the character, that give the most known columns. */
+function findHeader(csvText: string): Header {
+  let best: Header = { delimiter: ',', rowIndex: 0, names: [] };
+  for (const delimiter of DELIMITERS) {
+    const { data } = Papa.parse<string[]>(csvText, { delimiter, preview: MAX_HEADER_ROW });
+    data.forEach((cells, rowIndex) => {
+      const header = { delimiter, rowIndex, names: cells.map(cell => cell.trim().toLowerCase()) };
+      if (countKnownColumns(header) > countKnownColumns(best)) {
+        best = header;
+      }
+    });
+  }
+  for (const column of COLUMNS) {
+    const count = best.names.filter(name => name === column).length;
+    if (count !== 1) {
+      const problem = count === 0 ? 'is missing' : `appears ${count} times`;
+      throw new Error(
+        `row ${best.rowIndex + 1}: column ${column} ${problem}; expected the header ${COLUMNS}`,
+      );
+    }
+  }
+  return best;
+}
+
+function parseSample(cells: string[], header: Header, rowNumber: number): MotionSample {
+  const { names, delimiter } = header;
+  if (cells.length > names.length && cells.slice(names.length).some(cell => cell.trim() !== '')) {
+    throw new Error(`row ${rowNumber}: ${cells.length} cells, but the header has ${names.length}`);
+  }
+
+  function parseCell(column: Column): number {
+    const text = cells[names.indexOf(column)]?.trim() ?? '';
+    const decimalText = delimiter === ',' ? text : text.replace(',', '.');
+    if (DECIMAL_PATTERN.test(decimalText) && Number.isFinite(Number(decimalText))) {
+      return Number(decimalText);
+    }
+    if (column !== 't_ms' && NON_FINITE_PATTERN.test(text)) {
+      return NaN;
+    }
+    throw new Error(
+      `row ${rowNumber}, column ${column}: expected a number, found ${JSON.stringify(text)}`,
+    );
+  }
+
+  return {
+    t: parseCell('t_ms'),
+    ax: parseCell('ax'),
+    ay: parseCell('ay'),
+    az: parseCell('az'),
+    gx: parseCell('gx'),
+    gy: parseCell('gy'),
+    gz: parseCell('gz'),
+  };
+}
+
+/**
+ * Reads a CSV with the columns t_ms, ax, ay, az, gx, gy and gz; docs/replay.md has the details.
+ * Throws an Error whose one-line message names the row, counted from 1 at the top of the file.
+ */
+export function parseRecording(csvText: string): MotionSample[] {
+  const header = findHeader(csvText);
+  const { data: rows, errors } = Papa.parse<string[]>(csvText, { delimiter: header.delimiter });
+  const [error] = errors;
+  if (error !== undefined) {
+    throw new Error(`row ${(error.row ?? 0) + 1}: ${error.message}`);
+  }
+  const samples: MotionSample[] = [];
+  rows.forEach((cells, rowIndex) => {
+    if (rowIndex <= header.rowIndex || cells.every(cell => cell.trim() === '')) {
+      return;
+    }
+    const sample = parseSample(cells, header, rowIndex + 1);
+    const previousT = samples.at(-1)?.t ?? -Infinity;
+    if (sample.t < previousT) {
+      throw new Error(
+        `row ${rowIndex + 1}, column t_ms: ${sample.t} is earlier than the previous ${previousT}`,
+      );
+    }
+    samples.push(sample);
+  });
+  if (samples.length === 0) {
+    throw new Error(`row ${header.rowIndex + 2}: expected at least one sample below the header`);
+  }
+  return samples;
+}

@@ -29,6 +29,14 @@ const UNITS: Record<UnitSystem, Record<Quantity, Unit>> = {
   },
 };
 
+export const UNIT_NAMES: Record<UnitSymbol, string> = {
+  mm: 'millimetres',
+  in: 'inches',
+  kg: 'kilograms',
+  lb: 'pounds',
+  '%': 'percent',
+};
+
 export function getUnit(quantity: Quantity, units: UnitSystem): Unit {
   return UNITS[units][quantity];
 }
@@ -41,12 +49,23 @@ export function toDisplayRange(storedRange: Range, unit: Unit): Range {
   return { min: toDisplayValue(storedRange.min, unit), max: toDisplayValue(storedRange.max, unit) };
 }
 
+function convertToStoredUnit(displayValue: number, unit: Unit): number {
+  return Number((displayValue * unit.scale).toFixed(3));
+}
+
 /**
- * A rounded bound can convert to just outside `storedRange` (1102 lb is 499.9 kg), so the result is
+ * A rounded bound can convert to just outside `storedRange` (11.8 in is 299.7 mm), so the result is
  * clamped to it.
  */
 export function toStoredValue(displayValue: number, unit: Unit, storedRange: Range): number {
-  return clamp(Number((displayValue * unit.scale).toFixed(3)), storedRange.min, storedRange.max);
+  return clamp(convertToStoredUnit(displayValue, unit), storedRange.min, storedRange.max);
+}
+
+/** The text of an input field. A value typed with two decimals, such as 2.25 in, keeps them. */
+export function formatFieldText(storedValue: number, unit: Unit): string {
+  const preciseValue = Number((storedValue / unit.scale).toFixed(2));
+  const isExact = convertToStoredUnit(preciseValue, unit) === storedValue;
+  return String(isExact ? preciseValue : toDisplayValue(storedValue, unit));
 }
 
 export function formatMeasurement(storedValue: number, unit: Unit): string {

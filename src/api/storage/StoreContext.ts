@@ -1,7 +1,7 @@
 import type { Card } from '../cards/cardSchema';
 import type { CardImageStore, KeyValueStore } from '../services';
 import type { AppData } from './appState';
-import { formatKey } from './recordKeys';
+import { formatKey, splitIntoBatches } from './recordKeys';
 import { retryOnce } from './retryOnce';
 import { TaskQueue } from './TaskQueue';
 
@@ -48,8 +48,8 @@ export class StoreContext {
   }
 
   /**
-   * Deletes the records in one transaction, and then the card images. An image that outlives its
-   * record is removed at the next launch, so its failure does not fail the deletion.
+   * Deletes each record before the one it belongs to, so that no interruption leaves an orphan,
+   * and then the card images. An image that cannot be removed is removed at the next launch.
    */
   async deleteRecords({ vehicleId, driveIds = [], cards }: Deletion): Promise<void> {
     const { keyValueStore, cardImageStore } = this.services;
@@ -58,7 +58,9 @@ export class StoreContext {
       ...driveIds.map(id => formatKey('drive', id)),
       ...(vehicleId === undefined ? [] : [formatKey('vehicle', vehicleId)]),
     ];
-    await retryOnce(() => keyValueStore.removeMany(keys));
+    for (const batch of splitIntoBatches(keys)) {
+      await retryOnce(() => keyValueStore.removeMany(batch));
+    }
 
     const state = this.getState();
     const deletedDriveIds = new Set(driveIds);

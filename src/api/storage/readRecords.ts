@@ -5,7 +5,7 @@ import type { KeyValueStore } from '../services';
 import { settingsSchema, type Settings } from '../settings/settingsSchema';
 import { vehicleSchema, type Vehicle } from '../vehicles/vehicleSchema';
 import type { UnreadableRecord } from './appState';
-import { FORMAT_VERSION, parseKey, type ParsedKey } from './recordKeys';
+import { FORMAT_VERSION, parseKey, splitIntoBatches, type ParsedKey } from './recordKeys';
 
 export interface StoredRecords {
   vehicles: Vehicle[];
@@ -50,7 +50,10 @@ function addRecord(records: StoredRecords, { kind, id }: ParsedKey, json: string
 /** Reads and validates every record. Rejects only if the store itself fails. */
 export async function readRecords(keyValueStore: KeyValueStore): Promise<StoredRecords> {
   const keys = [...(await keyValueStore.getAllKeys())].sort();
-  const values = await keyValueStore.getMany(keys);
+  const values: Record<string, string | null> = {};
+  for (const batch of splitIntoBatches(keys)) {
+    Object.assign(values, await keyValueStore.getMany(batch));
+  }
   const records: StoredRecords = {
     vehicles: [],
     drives: [],

@@ -11,6 +11,15 @@ export interface ParsedKey {
 
 const KEY_PATTERN = /^v(\d+)\/([^/]*)\/?(.*)$/;
 
+/** SQLite before 3.32, which Android has up to version 11, takes 999 parameters a statement. */
+const MAX_BATCH_SIZE = 900;
+
+export function splitIntoBatches(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MAX_BATCH_SIZE) }, (_, index) =>
+    keys.slice(index * MAX_BATCH_SIZE, (index + 1) * MAX_BATCH_SIZE),
+  );
+}
+
 export function formatKey(kind: RecordKind, id: string): string {
   return `v${FORMAT_VERSION}/${kind}/${id}`;
 }

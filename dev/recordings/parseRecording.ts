@@ -81,8 +81,10 @@ function parseSample(cells: string[], header: Header, rowNumber: number): Motion
  * Throws an Error whose one-line message names the row, counted from 1 at the top of the file.
  */
 export function parseRecording(csvText: string): MotionSample[] {
-  const header = findHeader(csvText);
-  const { data: rows, errors } = Papa.parse<string[]>(csvText, { delimiter: header.delimiter });
+  // The parser takes one line ending for the whole text, and concatenated logs can mix them.
+  const text = csvText.replace(/\r\n?/g, '\n');
+  const header = findHeader(text);
+  const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
   const [error] = errors;
   if (error !== undefined) {
     throw new Error(`row ${(error.row ?? 0) + 1}: ${error.message}`);

@@ -50,14 +50,10 @@ export class DriveClock {
     this.silenceMs = silenceMs;
   }
 
-  /** The drive time at which the current stall began, or null if there is none. */
-  getStalledSince(): number | null {
-    return this.silenceMs > STALL_TIMEOUT_MS ? this.lastSampleMs + STALL_TIMEOUT_MS : null;
-  }
-
-  /** Keeps running during a stall. */
+  /** Keeps running during a stall, but not while the first sample is awaited. */
   getElapsedMs(): number {
-    return this.lastSampleMs + (this.silenceMs > STALL_TIMEOUT_MS ? this.silenceMs : 0);
+    const isStalled = this.originT !== null && this.silenceMs > STALL_TIMEOUT_MS;
+    return this.lastSampleMs + (isStalled ? this.silenceMs : 0);
   }
 
   getTimestamp(): number {

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { SurfaceCondition } from '../limits/surfaces';
 import { MotionEstimator } from '../motion/MotionEstimator';
+import { isSampleValid } from '../motion/sample';
 import type { Mount } from '../motion/types';
 import type { MotionSample } from '../services';
 import type { Vehicle } from '../vehicles/vehicleSchema';
@@ -19,10 +20,6 @@ export interface DriveProcessorOptions {
   vehicle: Vehicle;
   condition: SurfaceCondition;
   startedAt: number;
-}
-
-function isSampleFinite({ t, ax, ay, az, gx, gy, gz }: MotionSample): boolean {
-  return Number.isFinite(t + ax + ay + az + gx + gy + gz);
 }
 
 /**
@@ -62,14 +59,14 @@ export class DriveProcessor {
 
   /** Returns false if `sample` was dropped: it is not finite, or not later than the last one. */
   addSample(sample: MotionSample): boolean {
-    const intervalMs = this.clock.getIntervalMs(sample.t);
-    const isDiscontinuous = intervalMs !== null && Math.abs(intervalMs) > STALL_TIMEOUT_MS;
-    const isOutOfOrder = intervalMs !== null && intervalMs <= 0 && !isDiscontinuous;
-    if (!isSampleFinite(sample) || isOutOfOrder) {
+    if (!isSampleValid(sample)) {
       return false;
     }
-    if (isDiscontinuous) {
-      this.reportSilence(Math.max(0, intervalMs));
+    const intervalMs = this.clock.getIntervalMs(sample.t);
+    if (intervalMs !== null && Math.abs(intervalMs) > STALL_TIMEOUT_MS) {
+      if (intervalMs > 0) {
+        this.reportSilence(intervalMs);
+      }
       this.restartEstimator();
     }
     const estimate = this.estimator.addSample(sample);
@@ -90,9 +87,8 @@ export class DriveProcessor {
   /** No sample has been accepted for `silenceMs`. */
   reportSilence(silenceMs: number): void {
     this.clock.setSilence(silenceMs);
-    const stalledSince = this.clock.getStalledSince();
-    if (stalledSince !== null) {
-      this.tracker.reportStall(stalledSince, this.clock.getElapsedMs());
+    if (silenceMs > STALL_TIMEOUT_MS) {
+      this.tracker.reportStall(silenceMs - STALL_TIMEOUT_MS, this.clock.getElapsedMs());
       this.updateReading();
     }
   }

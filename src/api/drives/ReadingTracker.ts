@@ -53,9 +53,9 @@ export class ReadingTracker {
     }
   }
 
-  /** Samples have been stalled from drive time `stalledSince` to `t`. */
-  reportStall(stalledSince: number, t: number): void {
-    this.holdReading('stalled', stalledSince, t);
+  /** Samples have been stalled for `stallMs` at drive time `t`. */
+  reportStall(stallMs: number, t: number): void {
+    this.holdReading('stalled', t - stallMs, t);
   }
 
   getReading(t: number): Reading {
@@ -69,7 +69,7 @@ export class ReadingTracker {
 
   private holdReading(cause: NoReadingCause, since: number, t: number): void {
     this.settlingCause = cause;
-    this.settlingSince ??= since;
+    this.settlingSince = Math.min(this.settlingSince ?? since, since);
     if (t - this.settlingSince > MAX_SETTLING_MS) {
       this.status = 'noReading';
       this.lastValidEstimate = null;

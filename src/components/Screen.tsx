@@ -14,6 +14,8 @@ interface ScreenProps extends ScreenHeaderProps {
   footer?: ReactNode;
   /** Leads the content; in a wide window it has a column of its own, at the left. */
   aside?: ReactNode;
+  /** Keeps `aside` above the scrolling content when there is one column. */
+  isAsidePinned?: boolean;
   /** Artwork behind everything else. */
   backdrop?: ReactNode;
   /** A failed action, shown above the footer. */
@@ -29,6 +31,7 @@ export function Screen({
   children,
   footer,
   aside,
+  isAsidePinned = false,
   backdrop,
   errorMessage = null,
   layout = 'scroll',
@@ -76,6 +79,9 @@ export function Screen({
               </ScrollView>
             )}
             <View style={styles.main}>
+              {!hasTwoColumns && isAsidePinned && (
+                <View style={[styles.pinnedAside, gutterStyle]}>{aside}</View>
+              )}
               {layout === 'list' ? (
                 <View style={styles.fill}>{children}</View>
               ) : (
@@ -90,7 +96,7 @@ export function Screen({
                     gutterStyle,
                   ]}
                 >
-                  {!hasTwoColumns && aside}
+                  {!hasTwoColumns && !isAsidePinned && aside}
                   {children}
                 </ScrollView>
               )}
@@ -113,6 +119,7 @@ const styles = StyleSheet.create({
   page: { alignSelf: 'center', flex: 1, width: '100%' },
   columns: { flex: 1, flexDirection: 'row' },
   aside: { flexGrow: 1, gap: SPACING.md, justifyContent: 'center' },
+  pinnedAside: { paddingBottom: SPACING.md },
   main: { flex: 1.25 },
   content: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.md },
   centered: { justifyContent: 'center' },

@@ -53,8 +53,8 @@ const checkAxleShare: Check = ({ cgRearPct }) =>
     ? null
     : {
         field: 'cgRearPct',
-        title: `${cgRearPct}% of the weight on the front axle?`,
-        message: 'Most vehicles carry 45 to 60% there. If you don’t know, use 50.',
+        title: `A centre of gravity ${cgRearPct}% from the rear axle?`,
+        message: 'On most vehicles it is 45 to 60% of the wheelbase. If you don’t know, use 50.',
       };
 
 const checkCgHeight: Check = ({ trackMm, cgHeightMm, bodyType }, units) => {

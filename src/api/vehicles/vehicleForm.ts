@@ -27,9 +27,9 @@ export const GEOMETRY_FIELDS = [
   'trackMm',
   'wheelbaseMm',
   'massKg',
-  'cgRearPct',
-  'cgHeightMm',
   'liftMm',
+  'cgHeightMm',
+  'cgRearPct',
   'roofLoadKg',
   'roofLoadHeightMm',
 ] as const satisfies readonly GeometryField[];
@@ -73,6 +73,8 @@ export interface VehicleForm extends Record<GeometryField, string> {
 }
 
 export type TextFieldName = 'name' | GeometryField;
+export const TEXT_FIELDS: readonly TextFieldName[] = ['name', ...GEOMETRY_FIELDS];
+
 export type FormErrors = Partial<Record<TextFieldName, string>>;
 
 export function getFieldUnit(field: GeometryField, units: UnitSystem): Unit {

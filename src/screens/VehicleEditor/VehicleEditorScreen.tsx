@@ -62,7 +62,7 @@ export function VehicleEditorScreen({
   );
   const [sheet, setSheet] = useState<EditorSheet | null>(null);
   const [focusedField, setFocusedField] = useState<TextFieldName | null>(null);
-  const { scrollRef, formRef, registerField, scrollToField } = useFieldScroll(focusedField);
+  const { scrollRef, formProps, registerField, scrollToField } = useFieldScroll(focusedField);
   const { isPinned, ...diagramLayout } = useEditorDiagramLayout();
   const { runAction, errorMessage } = useAsyncAction();
   // The screen still takes taps while it animates out, and they must not add the vehicle again.
@@ -187,7 +187,7 @@ export function VehicleEditorScreen({
         footer={<Button label="Save" onPress={handleSubmit(reviewAndSave, revealFirstError)} />}
       >
         <VehicleFields
-          ref={formRef}
+          {...formProps}
           control={control}
           units={units}
           registerField={registerField}

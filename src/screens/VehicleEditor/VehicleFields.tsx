@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { Controller } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { UnitSystem } from '../../api/settings/settingsSchema';
 import { BODY_TYPE_LABELS } from '../../api/vehicles/labels';
 import { TEXT_FIELDS, type TextFieldName } from '../../api/vehicles/vehicleForm';
@@ -19,6 +19,7 @@ import type { VehicleFormControl } from './useVehicleForm';
 
 interface VehicleFieldsProps {
   ref: Ref<View>;
+  onLayout: ViewProps['onLayout'];
   control: VehicleFormControl;
   units: UnitSystem;
   registerField: (name: TextFieldName, view: View | null) => void;
@@ -30,6 +31,7 @@ interface VehicleFieldsProps {
 
 export function VehicleFields({
   ref,
+  onLayout,
   control,
   units,
   registerField,
@@ -54,7 +56,7 @@ export function VehicleFields({
   }
 
   return (
-    <View ref={ref} style={styles.form}>
+    <View ref={ref} onLayout={onLayout} style={styles.form}>
       {renderField('name')}
       <TyreField control={control} onPress={onOpenTyrePicker} />
       <Section title="Size and weight">

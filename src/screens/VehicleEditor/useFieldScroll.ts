@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
-import { Keyboard, type ScrollView, type View } from 'react-native';
+import { Keyboard, type LayoutChangeEvent, type ScrollView, type View } from 'react-native';
 import type { TextFieldName } from '../../api/vehicles/vehicleForm';
 import { SPACING } from '../../components/theme';
 import { useReducedMotion } from '../../components/useReducedMotion';
 
 interface FieldScroll {
   scrollRef: RefObject<ScrollView | null>;
-  /** For the view that contains every field. */
-  formRef: RefObject<View | null>;
+  /** For the child of the scroll view that contains every field. */
+  formProps: { ref: RefObject<View | null>; onLayout: (event: LayoutChangeEvent) => void };
   registerField: (name: TextFieldName, view: View | null) => void;
   scrollToField: (name: TextFieldName) => void;
 }
@@ -19,6 +19,7 @@ interface FieldScroll {
 export function useFieldScroll(focusedField: TextFieldName | null): FieldScroll {
   const scrollRef = useRef<ScrollView>(null);
   const formRef = useRef<View>(null);
+  const formY = useRef(0);
   const fieldViews = useRef<Partial<Record<TextFieldName, View | null>>>({});
   const isReducedMotion = useReducedMotion();
 
@@ -31,7 +32,7 @@ export function useFieldScroll(focusedField: TextFieldName | null): FieldScroll 
       if (formRef.current !== null) {
         fieldViews.current[name]?.measureLayout(formRef.current, (_x, y) =>
           scrollRef.current?.scrollTo({
-            y: Math.max(0, y - SPACING.sm),
+            y: Math.max(0, formY.current + y - SPACING.sm),
             animated: !isReducedMotion,
           }),
         );
@@ -51,5 +52,14 @@ export function useFieldScroll(focusedField: TextFieldName | null): FieldScroll 
     return () => subscription.remove();
   }, [focusedField, scrollToField]);
 
-  return { scrollRef, formRef, registerField, scrollToField };
+  function handleFormLayout(event: LayoutChangeEvent): void {
+    formY.current = event.nativeEvent.layout.y;
+  }
+
+  return {
+    scrollRef,
+    formProps: { ref: formRef, onLayout: handleFormLayout },
+    registerField,
+    scrollToField,
+  };
 }

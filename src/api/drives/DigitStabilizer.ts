@@ -6,6 +6,10 @@ import type { Reading } from './reading';
 
 const MIN_UPDATE_INTERVAL_MS = 200;
 
+/** Furthest that a digit may be from its value. An idling car moves grip on mud by about ±0.7. */
+const MAX_ERROR_PCT = 1.5;
+const MAX_ERROR_DEG = 0.9;
+
 /** With equal digits, the nearer limit changes only if the values differ by more than this. */
 const NEARER_HYSTERESIS_PCT = 1;
 
@@ -17,16 +21,16 @@ function roundPct(rounder: HysteresisRounder, pct: number, t: number): number {
   return isLevelTooLow ? rounder.roundExactly(cappedPct) : roundedPct;
 }
 
-function hasLevelChanged(shownPct: number | null, pct: number): boolean {
-  return shownPct === null || (shownPct !== pct && getAlertLevel(shownPct) !== getAlertLevel(pct));
+function isLevelDifferent(shownPct: number | null, pct: number): boolean {
+  return shownPct === null || getAlertLevel(shownPct) !== getAlertLevel(pct);
 }
 
 /** Turns per-sample readings into digits that a driver can read at a glance. */
 export class DigitStabilizer {
-  private readonly grip = new HysteresisRounder();
-  private readonly tip = new HysteresisRounder();
-  private readonly roll = new HysteresisRounder();
-  private readonly pitch = new HysteresisRounder();
+  private readonly grip = new HysteresisRounder(MAX_ERROR_PCT);
+  private readonly tip = new HysteresisRounder(MAX_ERROR_PCT);
+  private readonly roll = new HysteresisRounder(MAX_ERROR_DEG);
+  private readonly pitch = new HysteresisRounder(MAX_ERROR_DEG);
   private digits = NO_DIGITS;
   private updatedAt = -Infinity;
 
@@ -41,13 +45,13 @@ export class DigitStabilizer {
     if (values === null) {
       return NO_DIGITS;
     }
+    const isUpdateDue = t - this.updatedAt >= MIN_UPDATE_INTERVAL_MS;
+    if (!isUpdateDue && !this.hasLevelChanged(values)) {
+      return this.digits;
+    }
     const gripPct = roundPct(this.grip, values.gripPct, t);
     const tipPct = roundPct(this.tip, values.tipPct, t);
-    if (
-      t - this.updatedAt >= MIN_UPDATE_INTERVAL_MS ||
-      hasLevelChanged(this.digits.gripPct, gripPct) ||
-      hasLevelChanged(this.digits.tipPct, tipPct)
-    ) {
+    if (isUpdateDue || this.hasLevelChanged({ gripPct, tipPct })) {
       this.updatedAt = t;
       this.digits = {
         gripPct,
@@ -58,6 +62,12 @@ export class DigitStabilizer {
       };
     }
     return this.digits;
+  }
+
+  private hasLevelChanged({ gripPct, tipPct }: LimitUsage): boolean {
+    return (
+      isLevelDifferent(this.digits.gripPct, gripPct) || isLevelDifferent(this.digits.tipPct, tipPct)
+    );
   }
 
   private selectNearer(rounded: LimitUsage, exact: LimitUsage): LimitKind {

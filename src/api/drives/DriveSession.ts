@@ -11,7 +11,8 @@ import type { Drive } from './driveSchema';
 import { NO_DIGITS, type LiveDigits, type LiveDisplay, type LiveStatus } from './liveDisplay';
 import type { Reading } from './reading';
 
-const SAVE_INTERVAL_MS = 5000;
+/** A kill may lose 5 s of the drive, which includes the time that a write takes. */
+const SAVE_INTERVAL_MS = 4800;
 const WATCHDOG_INTERVAL_MS = 100;
 const PAUSE_NOTICE_MS = 6000;
 

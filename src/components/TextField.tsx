@@ -8,7 +8,7 @@ import { FONTS, RADII, SPACING, ThemeContext, useColors } from './theme';
 const MAX_FONT_SCALE = 1.6;
 const MIN_INPUT_HEIGHT = 52;
 const UNIT_WIDTH = 46;
-const MIN_COLUMN_WIDTH = 158;
+const MIN_COLUMN_WIDTH = 156;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -84,7 +84,7 @@ export function TextField({
         )}
       </View>
       {hasError && (
-        <Text variant="caption" color="danger">
+        <Text variant="badge" color="danger">
           {errorMessage}
         </Text>
       )}

@@ -54,7 +54,7 @@ export const GEOMETRY_FIELD_HINTS: Record<GeometryField, string> = {
   cgHeightMm: 'From the ground, at stock height without lift.',
   cgRearPct: 'Of the wheelbase. A 57/43 weight split is 57.',
   massKg: 'The whole vehicle, without the roof load.',
-  roofLoadKg: 'Rack, tent and everything on them.',
+  roofLoadKg: 'The rack and everything that it carries.',
   roofLoadHeightMm: 'From the ground to the middle of the load.',
   liftMm: 'Height gained from suspension and taller tyres.',
 };

@@ -82,8 +82,12 @@ const checkLift: Check = ({ liftMm }, units) =>
         message: 'Check the unit: a 2 inch lift is 51 mm.',
       };
 
-const checkRoofLoadHeight: Check = ({ roofLoadKg, roofLoadHeightMm, cgHeightMm, liftMm }, units) =>
-  roofLoadKg === 0 || roofLoadHeightMm >= MIN_ROOF_TO_CG_HEIGHT_RATIO * cgHeightMm + liftMm
+const checkRoofLoadHeight: Check = (vehicle, units) => {
+  const { roofLoadKg, roofLoadHeightMm, cgHeightMm, liftMm, trackMm } = vehicle;
+  // An implausibly high `cgHeightMm` has its own question, and must not raise this one too.
+  const plausibleCgHeightMm = Math.min(cgHeightMm, trackMm / 2);
+  const minHeightMm = MIN_ROOF_TO_CG_HEIGHT_RATIO * plausibleCgHeightMm + liftMm;
+  return roofLoadKg === 0 || roofLoadHeightMm >= minHeightMm
     ? null
     : {
         field: 'roofLoadHeightMm',
@@ -91,6 +95,7 @@ const checkRoofLoadHeight: Check = ({ roofLoadKg, roofLoadHeightMm, cgHeightMm, 
         message:
           'That looks lower than the roof. Measure from the ground to the middle of the load.',
       };
+};
 
 const CHECKS = [
   checkProportions,

@@ -165,16 +165,14 @@ export function parseGeometry(form: VehicleForm, units: UnitSystem): ParsedGeome
   const values: Partial<VehicleGeometry> = {};
   const errors: FormErrors = {};
   for (const field of GEOMETRY_FIELDS) {
-    const isLoadHeight = field === 'roofLoadHeightMm';
-    const range = isLoadHeight ? getRoofLoadHeightRange(values) : GEOMETRY_RANGES[field];
+    const range =
+      field === 'roofLoadHeightMm' ? getRoofLoadHeightRange(values) : GEOMETRY_RANGES[field];
     const uneditedValue = getUneditedValue(form, field, units);
     const { value, error } =
       uneditedValue !== undefined && uneditedValue >= range.min
         ? { value: uneditedValue }
         : parseFieldText(form[field], {
-            label: isLoadHeight
-              ? 'Roof load height, from the ground,'
-              : GEOMETRY_FIELD_LABELS[field],
+            label: GEOMETRY_FIELD_LABELS[field],
             unit: getFieldUnit(field, units),
             range,
           });

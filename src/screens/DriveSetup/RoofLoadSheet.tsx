@@ -51,9 +51,22 @@ function RoofLoadForm({ vehicle, onClose }: Omit<RoofLoadSheetProps, 'isVisible'
     }
   }
 
-  function startEditing(field: GeometryField): void {
-    setSubject(field);
-    setQuestions([]);
+  const errorNotice = errorMessage !== null && <Notice tone="error" title={errorMessage} />;
+
+  if (questions.length > 0) {
+    return (
+      <>
+        {errorNotice}
+        <PlausibilityReview
+          questions={questions}
+          onSave={handleSubmit(saveRoofLoad)}
+          onEdit={field => {
+            setSubject(field);
+            setQuestions([]);
+          }}
+        />
+      </>
+    );
   }
 
   return (
@@ -69,38 +82,27 @@ function RoofLoadForm({ vehicle, onClose }: Omit<RoofLoadSheetProps, 'isVisible'
           control={control}
           name="roofLoadKg"
           units={units}
-          onFocus={() => startEditing('roofLoadKg')}
+          onFocus={() => setSubject('roofLoadKg')}
           onNext={() => setFocus('roofLoadHeightMm')}
         />
         <FormField
           control={control}
           name="roofLoadHeightMm"
           units={units}
-          onFocus={() => startEditing('roofLoadHeightMm')}
+          onFocus={() => setSubject('roofLoadHeightMm')}
         />
       </TextFieldRow>
-      {errorMessage !== null && <Notice tone="error" title={errorMessage} />}
-      {questions.length > 0 ? (
-        <PlausibilityReview
-          questions={questions}
-          onSave={handleSubmit(saveRoofLoad)}
-          onEdit={field => {
-            startEditing(field);
-            setFocus(field);
-          }}
-        />
-      ) : (
-        <ButtonRow>
-          {vehicle.roofLoadKg > 0 && (
-            <Button
-              label="Roof is empty"
-              variant="secondary"
-              onPress={() => saveRoofLoad({ ...vehicle, roofLoadKg: 0 })}
-            />
-          )}
-          <Button label="Save" onPress={handleSubmit(reviewAndSave)} />
-        </ButtonRow>
-      )}
+      {errorNotice}
+      <ButtonRow>
+        {vehicle.roofLoadKg > 0 && (
+          <Button
+            label="Roof is empty"
+            variant="secondary"
+            onPress={() => saveRoofLoad({ ...vehicle, roofLoadKg: 0 })}
+          />
+        )}
+        <Button label="Save" onPress={handleSubmit(reviewAndSave)} />
+      </ButtonRow>
     </>
   );
 }

@@ -2,16 +2,22 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { UnitSystem } from '../../api/settings/settingsSchema';
 import { estimateCgHeightMm, ROOF_HEIGHT_RANGE_MM } from '../../api/vehicles/estimateCgHeightMm';
-import { BODY_TYPE_LABELS } from '../../api/vehicles/labels';
-import { formatFieldText, getUnit, toDisplayValue, UNIT_NAMES } from '../../api/vehicles/units';
+import {
+  formatFieldText,
+  formatMeasurement,
+  getUnit,
+  toDisplayValue,
+  UNIT_NAMES,
+} from '../../api/vehicles/units';
 import { parseFieldText } from '../../api/vehicles/vehicleForm';
-import { BODY_TYPES, type BodyType } from '../../api/vehicles/vehicleSchema';
+import type { BodyType } from '../../api/vehicles/vehicleSchema';
 import { Button } from '../../components/Button';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { Statistic } from '../../components/Statistic';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useAnnouncement } from '../../components/useAnnouncement';
+import { useWindowLayout } from '../../components/useWindowLayout';
+import { BodyTypePicker } from './BodyTypePicker';
 import { DiagramPanel } from './DiagramPanel';
 import { useSheetDiagramHeight } from './diagramLayout';
 
@@ -36,6 +42,7 @@ export function CgEstimator({
   onApply,
 }: CgEstimatorProps): ReactElement {
   const unit = getUnit('length', units);
+  const { isShort } = useWindowLayout();
   const diagramHeight = useSheetDiagramHeight();
   const [bodyType, setBodyType] = useState(initialBodyType);
   const [text, setText] = useState(
@@ -61,33 +68,29 @@ export function CgEstimator({
 
   return (
     <>
-      <DiagramPanel
-        subject="roofHeightMm"
-        bodyType={bodyType}
-        hasRoofLoad={false}
-        diagramHeight={diagramHeight}
-      >
-        <Statistic label="Estimate" labelColor="tip" align="flex-end">
-          <Text
-            testID="cg-estimate"
-            variant="number"
-            color={cgHeightMm === null ? 'textMuted' : 'text'}
-            style={styles.estimate}
-          >
-            {cgHeightMm === null ? '– –' : `~${toDisplayValue(cgHeightMm, unit)}`}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {UNIT_NAMES[unit.symbol]}
-          </Text>
-        </Statistic>
-      </DiagramPanel>
-      <SegmentedControl
-        label="Body type"
-        options={BODY_TYPES}
-        optionLabels={BODY_TYPE_LABELS}
-        value={bodyType}
-        onChange={setBodyType}
-      />
+      {!isShort && (
+        <DiagramPanel
+          subject="roofHeightMm"
+          bodyType={bodyType}
+          hasRoofLoad={false}
+          diagramHeight={diagramHeight}
+        >
+          <Statistic label="Estimate" labelColor="tip" align="flex-end">
+            <Text
+              testID="cg-estimate"
+              variant="number"
+              color={cgHeightMm === null ? 'textMuted' : 'text'}
+              style={styles.estimate}
+            >
+              {cgHeightMm === null ? '– –' : `~${toDisplayValue(cgHeightMm, unit)}`}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {UNIT_NAMES[unit.symbol]}
+            </Text>
+          </Statistic>
+        </DiagramPanel>
+      )}
+      <BodyTypePicker value={bodyType} onChange={setBodyType} />
       <TextField
         label={ROOF_HEIGHT_LABEL}
         hint="Ground to roof, without rack or lift. The estimate leans high, which is the cautious side."
@@ -98,7 +101,14 @@ export function CgEstimator({
         selectTextOnFocus
         enterKeyHint="done"
       />
-      <Button label="Use estimate" onPress={applyEstimate} />
+      <Button
+        label={
+          isShort && cgHeightMm !== null
+            ? `Use estimate: ~${formatMeasurement(cgHeightMm, unit)}`
+            : 'Use estimate'
+        }
+        onPress={applyEstimate}
+      />
     </>
   );
 }

@@ -44,9 +44,10 @@ function createWidthDimension(left: [number, number], right: [number, number]): 
   };
 }
 
-function createHeightDimension(y: number, x = HEIGHT_LINE_X): Dimension {
+function createHeightDimension(startX: number, y: number): Dimension {
+  const x = HEIGHT_LINE_X;
   const ticks = [0, y].map(tickY => `M${x - TICK} ${tickY}h${2 * TICK}`).join('');
-  return { line: `M${x} 0V${y}${ticks}`, guides: `M0 ${y}H${x}` };
+  return { line: `M${x} 0V${y}${ticks}`, guides: `M${startX} ${y}H${x}` };
 }
 
 function createDownArrow(x: number, startY: number, endY: number): Dimension {
@@ -57,7 +58,7 @@ function getDimensions(subject: DiagramSubject, bodyType: BodyType): Dimension[]
   const { rearAxleX, frontAxleX } = SIDE_OUTLINES[bodyType];
   const { roofY } = REAR_OUTLINES[bodyType];
   const track = createWidthDimension([-HALF_TRACK, 0], [HALF_TRACK, 0]);
-  const cgHeight = createHeightDimension(CG_Y.rear);
+  const cgHeight = createHeightDimension(0, CG_Y.rear);
   const rearHub: [number, number] = [rearAxleX, WHEEL_CENTER_Y];
   switch (subject) {
     case 'overview':
@@ -77,9 +78,9 @@ function getDimensions(subject: DiagramSubject, bodyType: BodyType): Dimension[]
     case 'roofLoadKg':
       return [-56, 56].map(x => createDownArrow(x, roofY - 20, roofY + 4));
     case 'roofLoadHeightMm':
-      return [createHeightDimension(roofY - ROOF_LOAD_CENTER_OFFSET)];
+      return [createHeightDimension(HALF_TRACK, roofY - ROOF_LOAD_CENTER_OFFSET)];
     case 'roofHeightMm':
-      return [createHeightDimension(roofY)];
+      return [createHeightDimension(HALF_TRACK, roofY)];
   }
 }
 

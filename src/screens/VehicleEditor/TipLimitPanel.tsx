@@ -22,7 +22,7 @@ const MIN_LARGE_DIAGRAM_HEIGHT = 120;
 function getCaption({ geometry, errors }: ParsedGeometry): string {
   if (geometry === null) {
     const field = GEOMETRY_FIELDS.find(candidate => errors[candidate] !== undefined) ?? 'trackMm';
-    return `Needs the ${GEOMETRY_FIELD_LABELS[field].toLowerCase()}`;
+    return `Needs ${GEOMETRY_FIELD_LABELS[field].toLowerCase()}`;
   }
   const unloadedAngleDeg = calculateTipAngleDeg({ ...geometry, roofLoadKg: 0 });
   return geometry.roofLoadKg > 0 ? `Roof empty: ~${Math.round(unloadedAngleDeg)}°` : 'No roof load';
@@ -50,6 +50,7 @@ export function TipLimitPanel({ control, units, ...panel }: TipLimitPanelProps):
       };
     },
   });
+  const isLarge = panel.diagramHeight >= MIN_LARGE_DIAGRAM_HEIGHT;
   return (
     <DiagramPanel bodyType={bodyType} hasRoofLoad={hasRoofLoad} {...panel}>
       <Statistic label="Tip limit" labelColor="tip" align={panel.isStacked ? 'center' : 'flex-end'}>
@@ -57,9 +58,13 @@ export function TipLimitPanel({ control, units, ...panel }: TipLimitPanelProps):
           testID="tip-limit-preview"
           value={angleDeg}
           unit="°"
-          fontSize={panel.diagramHeight >= MIN_LARGE_DIAGRAM_HEIGHT ? 56 : 40}
+          fontSize={isLarge ? 56 : 40}
         />
-        <Text variant="caption" color="textMuted" style={!panel.isStacked && styles.caption}>
+        <Text
+          variant={isLarge ? 'caption' : 'footnote'}
+          color="textMuted"
+          style={!panel.isStacked && styles.caption}
+        >
           {caption}
         </Text>
       </Statistic>

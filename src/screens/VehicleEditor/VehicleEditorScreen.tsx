@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import type { TyreClass } from '../../api/limits/tyreFriction';
 import {
   getPlausibilityQuestions,
@@ -20,6 +20,7 @@ import { Button } from '../../components/Button';
 import { Confirmation } from '../../components/ConfirmSheet';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
+import { useWindowLayout } from '../../components/useWindowLayout';
 import { useAppState } from '../AppContext';
 import type { ScreenProps } from '../routes';
 import { useAsyncAction } from '../useAsyncAction';
@@ -64,6 +65,7 @@ export function VehicleEditorScreen({
   const [focusedField, setFocusedField] = useState<TextFieldName | null>(null);
   const { scrollRef, formProps, registerField, scrollToField } = useFieldScroll(focusedField);
   const { isPinned, ...diagramLayout } = useEditorDiagramLayout();
+  const { isShort } = useWindowLayout();
   const { runAction, errorMessage } = useAsyncAction();
   // The screen still takes taps while it animates out, and they must not add the vehicle again.
   const isSaved = useRef(false);
@@ -110,6 +112,8 @@ export function VehicleEditorScreen({
       AccessibilityInfo.announceForAccessibility(errors[name]?.message ?? '');
     }
   }
+
+  const submit = handleSubmit(reviewAndSave, revealFirstError);
 
   function selectTyreClass(tyreClass: TyreClass): void {
     setValue('tyreClass', tyreClass, { shouldDirty: true });
@@ -184,7 +188,15 @@ export function VehicleEditorScreen({
             {...diagramLayout}
           />
         }
-        footer={<Button label="Save" onPress={handleSubmit(reviewAndSave, revealFirstError)} />}
+        // In a short window a footer and the keyboard would leave no room for the field.
+        headerActions={
+          isShort && (
+            <View style={styles.headerButton}>
+              <Button label="Save" size="standard" onPress={submit} />
+            </View>
+          )
+        }
+        footer={isShort ? undefined : <Button label="Save" onPress={submit} />}
       >
         <VehicleFields
           {...formProps}
@@ -192,7 +204,8 @@ export function VehicleEditorScreen({
           units={units}
           registerField={registerField}
           focusField={setFocus}
-          onFocusChange={setFocusedField}
+          onFieldFocus={setFocusedField}
+          onFieldBlur={name => setFocusedField(current => (current === name ? null : current))}
           onOpenTyrePicker={() => openSheet({ kind: 'tyres' })}
           onOpenEstimator={() => openSheet({ kind: 'estimator' })}
         />
@@ -205,3 +218,7 @@ export function VehicleEditorScreen({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  headerButton: { minWidth: 104 },
+});

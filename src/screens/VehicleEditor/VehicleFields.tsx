@@ -2,16 +2,14 @@ import type { ReactElement, Ref } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { UnitSystem } from '../../api/settings/settingsSchema';
-import { BODY_TYPE_LABELS } from '../../api/vehicles/labels';
 import { TEXT_FIELDS, type TextFieldName } from '../../api/vehicles/vehicleForm';
-import { BODY_TYPES } from '../../api/vehicles/vehicleSchema';
 import { RulerIcon } from '../../components/icons';
 import { ListRow } from '../../components/ListRow';
 import { Panel } from '../../components/Panel';
 import { Section } from '../../components/Section';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextFieldRow } from '../../components/TextField';
 import { SPACING } from '../../components/theme';
+import { BodyTypePicker } from './BodyTypePicker';
 import { CgSourceNote } from './CgSourceNote';
 import { FormField } from './FormField';
 import { TyreField } from './TyreField';
@@ -24,7 +22,8 @@ interface VehicleFieldsProps {
   units: UnitSystem;
   registerField: (name: TextFieldName, view: View | null) => void;
   focusField: (name: TextFieldName) => void;
-  onFocusChange: (name: TextFieldName | null) => void;
+  onFieldFocus: (name: TextFieldName) => void;
+  onFieldBlur: (name: TextFieldName) => void;
   onOpenTyrePicker: () => void;
   onOpenEstimator: () => void;
 }
@@ -36,7 +35,8 @@ export function VehicleFields({
   units,
   registerField,
   focusField,
-  onFocusChange,
+  onFieldFocus,
+  onFieldBlur,
   onOpenTyrePicker,
   onOpenEstimator,
 }: VehicleFieldsProps): ReactElement {
@@ -48,8 +48,8 @@ export function VehicleFields({
         name={name}
         units={units}
         containerRef={view => registerField(name, view)}
-        onFocus={() => onFocusChange(name)}
-        onBlur={() => onFocusChange(null)}
+        onFocus={() => onFieldFocus(name)}
+        onBlur={() => onFieldBlur(name)}
         onNext={nextName && (() => focusField(nextName))}
       />
     );
@@ -95,19 +95,11 @@ export function VehicleFields({
           {renderField('roofLoadHeightMm')}
         </TextFieldRow>
       </Section>
-      <Section title="Body">
+      <Section title="Body type">
         <Controller
           control={control}
           name="bodyType"
-          render={({ field }) => (
-            <SegmentedControl
-              label="Body type"
-              options={BODY_TYPES}
-              optionLabels={BODY_TYPE_LABELS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          render={({ field }) => <BodyTypePicker value={field.value} onChange={field.onChange} />}
         />
       </Section>
     </View>

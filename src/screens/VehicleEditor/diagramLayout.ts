@@ -6,7 +6,7 @@ const MIN_PINNED_HEIGHT = 640;
 const MIN_TALL_HEIGHT = 740;
 const MIN_TABLET_HEIGHT = 1000;
 
-const DIAGRAM_HEIGHTS = { compact: 96, regular: 136, large: 220 };
+const DIAGRAM_HEIGHTS = { compact: 100, regular: 136, large: 220 };
 
 interface EditorDiagramLayout {
   diagramHeight: number;

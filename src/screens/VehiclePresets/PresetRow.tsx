@@ -1,17 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { calculateTipAngleDeg } from '../../api/limits/limits';
-import { BODY_TYPE_LABELS } from '../../api/vehicles/labels';
 import type { VehiclePreset } from '../../api/vehicles/presets';
 import { getPresetDetails } from '../../api/vehicles/vehicleForm';
-import { ApproximateValue } from '../../components/ApproximateValue';
 import { VehicleFigure } from '../../components/artwork/VehicleFigure';
 import { Text } from '../../components/Text';
 import { RADII, SPACING, useColors } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 
 /** The window width, at normal text size, below which the name takes the figure's room. */
-const MIN_WIDTH_FOR_FIGURE = 300;
+const MIN_WIDTH_FOR_FIGURE = 340;
 
 const SOURCE_SUMMARIES: Record<VehiclePreset['cgHeightSource'], string> = {
   measured: 'measured by NHTSA',
@@ -30,12 +28,12 @@ export const PresetRow = memo(function PresetRowView({
 }: PresetRowProps): ReactElement {
   const colors = useColors();
   const { width, fontScale } = useWindowDimensions();
-  const tipAngleDeg = calculateTipAngleDeg(getPresetDetails(preset));
+  const tipAngleDeg = Math.round(calculateTipAngleDeg(getPresetDetails(preset)));
   const sourceSummary = SOURCE_SUMMARIES[preset.cgHeightSource];
   return (
     <Touchable
       aria-label={preset.name}
-      accessibilityHint={`Tip limit about ${Math.round(tipAngleDeg)} degrees. Centre of gravity ${sourceSummary}.`}
+      accessibilityHint={`Tip limit about ${tipAngleDeg} degrees. Centre of gravity ${sourceSummary}.`}
       onPress={() => onSelect(preset.name)}
       style={[styles.row, { backgroundColor: colors.cardBackground }]}
     >
@@ -51,10 +49,12 @@ export const PresetRow = memo(function PresetRowView({
       <View style={styles.text}>
         <Text variant="strong">{preset.name}</Text>
         <Text variant="footnote" color="textMuted">
-          {BODY_TYPE_LABELS[preset.bodyType]} · {sourceSummary}
+          CG {sourceSummary}
         </Text>
       </View>
-      <ApproximateValue value={tipAngleDeg} unit="°" fontSize={24} color="tip" />
+      <Text variant="title" color="tip">
+        ~{tipAngleDeg}°
+      </Text>
     </Touchable>
   );
 });

@@ -16,7 +16,7 @@ import type { ScreenProps } from '../routes';
 import { PresetRow } from './PresetRow';
 import { SearchField } from './SearchField';
 
-const NO_MATCH_TITLE = 'No stock vehicle matches';
+const NO_MATCH_TITLE = 'No match';
 
 function NoMatch(): ReactElement {
   useAnnouncement(NO_MATCH_TITLE);
@@ -35,7 +35,7 @@ function NoMatch(): ReactElement {
           />
         }
         title={NO_MATCH_TITLE}
-        message="Try just the make or model, or enter your own. Its spec sheet has all you need."
+        message="Try just the make or model, or enter your own."
       />
     </View>
   );
@@ -78,7 +78,7 @@ export function VehiclePresetsScreen({ navigation }: ScreenProps<'VehiclePresets
                 icon={PencilIcon}
                 iconColor="tip"
                 title="Enter my own"
-                detail="From a spec sheet or tape measure"
+                detail="Measured, or from a spec sheet"
                 onPress={() => openEditor()}
               />
             </Panel>
@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
     paddingTop: SPACING.xl,
   },
-  noMatch: { paddingTop: SPACING.xxl },
+  noMatch: { paddingTop: SPACING.xl },
 });

@@ -56,7 +56,7 @@ test.each(['', '300'])('a roof load at height %j is rejected', roofLoadHeightMm 
 
 test('an unedited roof load height is rejected once the CG is lifted to it', () => {
   expect(parseEdits({ cgHeightMm: '1700', liftMm: '300' }).errors).toEqual({
-    roofLoadHeightMm: 'Roof load height, from the ground, must be between 2001 and 4500 mm.',
+    roofLoadHeightMm: 'Roof load height must be between 2001 and 4500 mm.',
   });
 });
 

@@ -1,3 +1,5 @@
+import type { ThemePreference } from './settings/settingsSchema';
+
 /**
  * Everything the app needs from the device. An entry point hands one `Services` object to `App`:
  * index.js the adapters of src/api/native, the preview and the tests their stand-ins.
@@ -12,6 +14,7 @@ export interface Services {
   keepAwake: KeepAwake;
   appLifecycle: AppLifecycle;
   systemSettings: SystemSettings;
+  systemAppearance: SystemAppearance;
   splashScreen: SplashScreen;
 }
 
@@ -100,6 +103,11 @@ export interface AppLifecycle {
 
 export interface SystemSettings {
   open(): Promise<void>;
+}
+
+export interface SystemAppearance {
+  /** Applies the theme to the keyboard, the share sheet and the system bars. */
+  setTheme(theme: ThemePreference): void;
 }
 
 export interface SplashScreen {

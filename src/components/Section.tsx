@@ -3,9 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACING } from './theme';
 
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+interface SectionProps {
+  title: string;
+  /** Takes the height that the screen has left. */
+  isExpanded?: boolean;
+  children: ReactNode;
+}
+
+export function Section({ title, isExpanded = false, children }: SectionProps): ReactElement {
   return (
-    <View style={styles.section}>
+    <View style={[styles.section, isExpanded && styles.expanded]}>
       <Text variant="label" color="textMuted" role="heading">
         {title}
       </Text>
@@ -16,4 +23,5 @@ export function Section({ title, children }: { title: string; children: ReactNod
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm, marginTop: SPACING.xs },
+  expanded: { flexGrow: 1 },
 });

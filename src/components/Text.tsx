@@ -10,6 +10,7 @@ const styles = StyleSheet.create({
   strong: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 24 },
   caption: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
+  footnote: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 17 },
   badge: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 17 },
   label: {
     fontFamily: FONTS.semiBold,
@@ -33,6 +34,7 @@ const MAX_FONT_SCALES: Record<TextVariant, number> = {
   strong: 2,
   body: 2,
   caption: 2,
+  footnote: 2,
   badge: 1.6,
   label: 1.5,
   number: 1.2,

@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-/** Where Mount check leads: on to a new drive, or back to the screen that opened it. */
-export type MountCheckExit = 'startDrive' | 'goBack';
+/** `relevel` replaces `gravityRef` and keeps `gyroBias`. */
+export type CalibrationMode = 'calibrate' | 'relevel';
 
 export type RouteParams = {
   Vehicles: undefined;
@@ -9,8 +9,8 @@ export type RouteParams = {
   VehicleEditor: { vehicleId?: string; presetName?: string };
   DriveSetup: { vehicleId: string };
   Disclaimer: { vehicleId: string };
-  Calibration: { vehicleId: string; mode: 'calibrate' | 'relevel'; exit: MountCheckExit };
-  MountCheck: { vehicleId: string; exit: MountCheckExit };
+  Calibration: { vehicleId: string; mode: CalibrationMode };
+  MountCheck: { vehicleId: string };
   Live: { vehicleId: string };
   DriveSummary: { driveId: string };
   DriveHistory: { vehicleId: string };

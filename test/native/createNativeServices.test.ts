@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { createNativeServices } from '../../src/api/native/createNativeServices';
 
@@ -41,6 +41,18 @@ test('systemSettings.open opens the system settings', async () => {
   await createNativeServices().systemSettings.open();
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['system', 'unspecified'],
+  ['day', 'light'],
+  ['night', 'dark'],
+] as const)('systemAppearance.setTheme(%s) sets the color scheme %s', (theme, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation();
+
+  createNativeServices().systemAppearance.setTheme(theme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expected);
 });
 
 test('splashScreen.hide fades the splash screen out', async () => {

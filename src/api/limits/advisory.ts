@@ -1,4 +1,4 @@
-import { getNearerLimit, type LimitUsage } from './limits';
+import { getNearerLimit, type LimitKind, type LimitUsage } from './limits';
 import type { Surface } from './surfaces';
 
 export type AlertLevel = 'normal' | 'warning' | 'danger';
@@ -33,12 +33,17 @@ export function areBothLimitsFar({ gripPct, tipPct }: LimitUsage): boolean {
   return toDisplayPct(Math.max(gripPct, tipPct)) < FAR_THRESHOLD_PCT;
 }
 
-export function getAdvisory(usage: LimitUsage, surface: Surface): Advisory {
+/** Pass `nearer` when `usage` is rounded or capped, since that can make the two values equal. */
+export function getAdvisory(
+  usage: LimitUsage,
+  surface: Surface,
+  nearer: LimitKind = getNearerLimit(usage),
+): Advisory {
   const level = getAlertLevel(Math.max(usage.gripPct, usage.tipPct));
   if (areBothLimitsFar(usage)) {
     return { sentence: 'Both limits far off.', secondSentence: null, level };
   }
-  if (getNearerLimit(usage) === 'tip') {
+  if (nearer === 'tip') {
     return { sentence: 'Tip is your nearer limit — watch the lean.', secondSentence: null, level };
   }
   const isTipClose = getAlertLevel(usage.tipPct) !== 'normal';

@@ -1,0 +1,31 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Sidehill</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./fonts.css" />
+    <style>
+      html,
+      body,
+      #root {
+        display: flex;
+        flex-direction: column;
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      input:focus {
+        outline: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./phone.tsx"></script>
+  </body>
+</html>

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { wrapDegrees } from '../../api/angles';
+import { IconButton } from '../../components/IconButton';
+import { MinusIcon, PlusIcon } from '../../components/icons';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme';
+
+interface YawStepperProps {
+  yawDeg: number;
+  onChange: (yawDeg: number) => void;
+}
+
+export function YawStepper({ yawDeg, onChange }: YawStepperProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={MinusIcon}
+        label="Turn 1 degree left"
+        onPress={() => onChange(wrapDegrees(yawDeg - 1))}
+      />
+      <Text variant="number" testID="mount-yaw" isCentered style={styles.value}>
+        {`${yawDeg < 0 ? '−' : ''}${Math.abs(yawDeg)}°`}
+      </Text>
+      <IconButton
+        icon={PlusIcon}
+        label="Turn 1 degree right"
+        onPress={() => onChange(wrapDegrees(yawDeg + 1))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, justifyContent: 'center' },
+  value: { fontSize: 42, lineHeight: 48, minWidth: 116 },
+});

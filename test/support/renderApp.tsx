@@ -1,0 +1,151 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { Dimensions } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { UPRIGHT_MOUNT, getLevelCalibration } from '../../dev/simulator/mount';
+import { VehicleSimulator, type VehicleInput } from '../../dev/simulator/VehicleSimulator';
+import { createAppStore, type AppState } from '../../src/api/storage/createAppStore';
+import type { Vehicle } from '../../src/api/vehicles/vehicleSchema';
+import { App } from '../../src/App';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+
+const SAMPLE_INTERVAL_MS = 20;
+const SAMPLES_PER_RENDER = 5;
+const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+/** Static stability factor 1600 / (2 × 800) = 1, so that tip% is 100 × the lateral force ratio. */
+export const TEST_VEHICLE = {
+  name: 'Test rig',
+  bodyType: 'suv',
+  trackMm: 1600,
+  wheelbaseMm: 2800,
+  cgHeightMm: 800,
+  cgHeightSource: 'entered',
+  cgRearPct: 50,
+  massKg: 2000,
+  roofLoadKg: 0,
+  roofLoadHeightMm: 0,
+  liftMm: 0,
+  tyreClass: 'allTerrain',
+} as const;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  setWindowSize(390, 844);
+});
+afterEach(() => jest.useRealTimers());
+
+export function setWindowSize(width: number, height: number) {
+  const size = { width, height, scale: 3, fontScale: 1 };
+  act(() => Dimensions.set({ window: size, screen: size }));
+}
+
+/** What a new launch would read from the device. */
+export async function readStoredState(services: FakeServices): Promise<AppState> {
+  const store = createAppStore(services);
+  await store.getState().load();
+  return store.getState();
+}
+
+/** Runs timers and promises, and reports a layout to each view that asks for one. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  const layout = { x: 0, y: 0, width: 350, height: 350 };
+  const measuredViews = screen.UNSAFE_root.findAll(
+    node => node.type === 'View' && node.props.onLayout,
+  );
+  await act(async () =>
+    measuredViews.forEach(view => view.props.onLayout({ nativeEvent: { layout }, persist() {} })),
+  );
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export interface AppOptions {
+  /** Each is `TEST_VEHICLE`, calibrated upright, with these changes. */
+  vehicles?: Partial<Vehicle>[];
+  settings?: Partial<AppState['settings']>;
+  /** Stores more before the launch. */
+  prepare?: (app: AppState, vehicles: Vehicle[]) => Promise<unknown>;
+  services?: FakeServices;
+}
+
+/** Launches the real app on fake services. */
+export async function renderApp({
+  vehicles = [],
+  settings,
+  prepare,
+  services = createFakeServices(),
+}: AppOptions = {}) {
+  const store = createAppStore(services);
+  await store.getState().load();
+  for (const changes of vehicles) {
+    const { id } = await store.getState().addVehicle(TEST_VEHICLE);
+    await store
+      .getState()
+      .updateVehicle(id, { calibration: getLevelCalibration(UPRIGHT_MOUNT), ...changes });
+  }
+  if (settings) {
+    await store.getState().updateSettings(settings);
+  }
+  await prepare?.(store.getState(), store.getState().vehicles);
+
+  const onCommit = jest.fn();
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <Profiler id="app" onRender={onCommit}>
+        <App services={services} />
+      </Profiler>
+    </SafeAreaInsetsContext>,
+  );
+  await advanceTime();
+
+  const simulator = new VehicleSimulator();
+
+  /** Feeds the sensors for `durationMs`. A function `input` receives the time since the call. */
+  async function simulate(
+    durationMs: number,
+    input: Partial<VehicleInput> | ((elapsedMs: number) => Partial<VehicleInput>) = {},
+  ) {
+    let elapsedMs = 0;
+    while (elapsedMs < durationMs) {
+      await act(async () => {
+        for (let index = 0; index < SAMPLES_PER_RENDER; index += 1) {
+          jest.advanceTimersByTime(SAMPLE_INTERVAL_MS);
+          services.motionSource.emit(
+            simulator.step(
+              SAMPLE_INTERVAL_MS,
+              typeof input === 'function' ? input(elapsedMs) : input,
+            ),
+          );
+          elapsedMs += SAMPLE_INTERVAL_MS;
+        }
+      });
+    }
+    await advanceTime();
+  }
+
+  return { services, simulate, onCommit };
+}
+
+/** Launches with one calibrated vehicle and opens Live. */
+export async function startDrive(
+  vehicle: Partial<Vehicle> = {},
+  settings: AppOptions['settings'] = {},
+) {
+  const app = await renderApp({
+    vehicles: [vehicle],
+    settings: { disclaimerAccepted: true, ...settings },
+  });
+  await openVehicle();
+  await press('Start drive');
+  return app;
+}
+
+export async function openVehicle(name: string = TEST_VEHICLE.name) {
+  fireEvent.press(screen.getByText(name));
+  await advanceTime();
+}

@@ -86,7 +86,7 @@ export interface VehicleTruth {
   fz: number;
 }
 
-const GRAVITY_MPS2 = 9.80665;
+export const GRAVITY_MPS2 = 9.80665;
 const DEFAULT_CORNERING_SPEED_MPS = 10;
 const ZERO: Triple = [0, 0, 0];
 

@@ -1,9 +1,8 @@
 import { interpolateKeyframes, type Keyframe } from './keyframes';
-import type { VehicleInput } from './VehicleSimulator';
+import { GRAVITY_MPS2, type VehicleInput } from './VehicleSimulator';
 
 export const TRAIL_DURATION_MS = 60_000;
 
-const GRAVITY_MPS2 = 9.80665;
 const DIFFERENTIATION_STEP_S = 0.01;
 const ROAD_NOISE_G_PER_MPS = 0.012;
 

@@ -1,17 +1,18 @@
 import type { MotionSample } from '../services';
 import { AttitudeFilter } from './attitude/AttitudeFilter';
 import { ForceFilter } from './filters/ForceFilter';
-import { MountYawMonitor } from './MountYawMonitor';
+import { HandlingDetector } from './handling/HandlingDetector';
+import { MountYawMonitor } from './mountYaw/MountYawMonitor';
 import type { MotionEstimate, Mount } from './types';
-import { UNIT_Z } from './vector';
 import { getPitchDeg, getRollDeg } from './vehicleFrame';
 import { VehicleSampler } from './VehicleSampler';
 
 /** Turns sensor samples into the vehicle's filtered force and attitude, for one mount. */
 export class MotionEstimator {
   private readonly sampler: VehicleSampler;
+  private readonly attitude = new AttitudeFilter();
+  private readonly handling = new HandlingDetector();
   private readonly mountYawMonitor: MountYawMonitor;
-  private attitude = new AttitudeFilter(UNIT_Z);
   private forceFilter = new ForceFilter();
 
   constructor(mount: Mount) {
@@ -25,25 +26,38 @@ export class MotionEstimator {
     if (!sample) {
       return null;
     }
+    const { attitude, handling } = this;
     if (sample.dtS === 0) {
-      this.attitude = new AttitudeFilter(sample.force);
+      attitude.restart(sample.force);
       this.forceFilter = new ForceFilter();
     }
-    this.attitude.update(sample);
-    this.mountYawMonitor.update(sample, false);
-    const force = this.forceFilter.update(sample, this.attitude.gravityChange);
+    attitude.update(sample);
+    const force = this.forceFilter.update(sample, attitude.gravityChange);
+
+    const wasPhoneMoved = handling.phoneMovedAt !== null;
+    handling.update(sample, force, attitude.up, attitude.isParked);
+    const isPhoneMoved = handling.phoneMovedAt !== null;
+    if (wasPhoneMoved && !isPhoneMoved) {
+      // The attitude filter has been taking a hand's motion for a vehicle's.
+      attitude.restart(force);
+    }
+    this.mountYawMonitor.update(sample, !attitude.isParked && !isPhoneMoved);
+
     return {
       t: sample.t,
       fx: force.x,
       fy: force.y,
       fz: force.z,
-      rollDeg: getRollDeg(this.attitude.up),
-      pitchDeg: getPitchDeg(this.attitude.up),
-      phoneMovedAt: null,
+      rollDeg: getRollDeg(attitude.up),
+      pitchDeg: getPitchDeg(attitude.up),
+      phoneMovedAt: handling.phoneMovedAt,
     };
   }
 
-  /** Call after a pause or a stall. A long gap or a clock reset has the same effect by itself. */
+  /**
+   * Call after a pause or a stall; a long gap or a clock reset has the same effect by itself.
+   * The learned gyroscope drift, the evidence on the dial and a moved phone are remembered.
+   */
   restart(): void {
     this.sampler.restart();
   }

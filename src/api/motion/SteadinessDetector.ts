@@ -3,15 +3,16 @@ import { getSmoothingGain } from './filters/smoothing';
 import { getDistance, getLength, interpolate, ZERO_VECTOR } from './vector';
 import type { VehicleSample } from './VehicleSampler';
 
-/** An idling car stays within 0.005 g of its mean below 2 Hz; a gentle start leaves this band. */
+/** Below 2 Hz an idling car stays within 0.005 g of its mean, and a gentle start leaves this band. */
 const MAX_FORCE_CHANGE_G = 0.02;
 /** In rad/s, below 2 Hz. */
 const MAX_RATE_CHANGE = toRadians(0.8);
 /** A constant rate below this, in rad/s, can be gyroscope drift since calibration. */
-const MAX_MEAN_RATE = toRadians(1);
+const MAX_MEAN_RATE = toRadians(0.9);
 /** The means cover the whole steady period up to this length, then forget exponentially. */
-const MEAN_TIME_CONSTANT_S = 3;
-const MIN_STEADY_DURATION_S = 1;
+const MEAN_MEMORY_S = 3;
+const NOISE_MEMORY_S = 0.7;
+const MIN_STEADY_DURATION_S = 1.5;
 
 /**
  * Detects constant force without rotation. A parked vehicle is steady, but so is one that cruises
@@ -23,6 +24,8 @@ export class SteadinessDetector {
   /** Means over the current steady period. */
   meanForce = ZERO_VECTOR;
   meanRate = ZERO_VECTOR;
+  /** The recent mean distance of the vertical force below 2 Hz from `meanForce.z`. */
+  verticalNoiseG = 0;
 
   update({ dtS, smoothForce, smoothRate }: VehicleSample): void {
     const isUnchanged =
@@ -30,7 +33,7 @@ export class SteadinessDetector {
       getDistance(smoothForce, this.meanForce) < MAX_FORCE_CHANGE_G &&
       getDistance(smoothRate, this.meanRate) < MAX_RATE_CHANGE;
     if (isUnchanged) {
-      const gain = getSmoothingGain(Math.min(this.durationS, MEAN_TIME_CONSTANT_S), dtS);
+      const gain = getSmoothingGain(Math.min(this.durationS, MEAN_MEMORY_S), dtS);
       this.meanForce = interpolate(this.meanForce, smoothForce, gain);
       this.meanRate = interpolate(this.meanRate, smoothRate, gain);
       this.durationS += dtS;
@@ -39,6 +42,9 @@ export class SteadinessDetector {
       this.meanRate = smoothRate;
       this.durationS = 0;
     }
+    const verticalChangeG = Math.abs(smoothForce.z - this.meanForce.z);
+    this.verticalNoiseG +=
+      (verticalChangeG - this.verticalNoiseG) * getSmoothingGain(NOISE_MEMORY_S, dtS);
   }
 
   isSteady(): boolean {

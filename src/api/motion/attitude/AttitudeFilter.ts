@@ -1,29 +1,70 @@
+import { clamp } from '../../clamp';
 import { getSmoothingGain } from '../filters/smoothing';
 import {
   applyAxesRotation,
   interpolate,
   normalize,
   subtract,
+  UNIT_Z,
   ZERO_VECTOR,
   type Vector,
 } from '../vector';
 import type { VehicleSample } from '../VehicleSampler';
+import { DrivingFilter } from './DrivingFilter';
+import { ParkingDetector } from './ParkingDetector';
 
 /** α = 0.98 at 50 Hz. */
-const TIME_CONSTANT_S = 0.98;
+const PARKED_TIME_CONSTANT_S = 0.98;
+/** Just long enough to spread the driving filter's 10 Hz corrections over the samples. */
+const MOVING_TIME_CONSTANT_S = 0.15;
 
-/** The complementary filter on the up vector. */
+/** The part of `a` that `b` confirms: the smaller of the two, or 0 if their signs differ. */
+function getCommonPart(a: number, b: number): number {
+  return clamp(a, Math.min(0, b), Math.max(0, b));
+}
+
+/**
+ * The complementary filter on the up vector. Parked, it is corrected by the measured force. Moving,
+ * it is corrected by `DrivingFilter`'s gravity: that force without the vehicle's own acceleration.
+ */
 export class AttitudeFilter {
-  up: Vector;
+  /** A unit vector in vehicle axes. */
+  up = UNIT_Z;
+  /**
+   * How far rotation moved `up` in the latest sample. It counts only as far as `up` did move, so
+   * it is zero whenever `up` is constant, even when `up` is wrong or the gyroscope drifts.
+   */
   gravityChange = ZERO_VECTOR;
+  isParked = false;
 
-  constructor(force: Vector) {
-    this.up = normalize(force);
+  private readonly drivingFilter = new DrivingFilter();
+  private readonly parkingDetector = new ParkingDetector();
+
+  restart(force: Vector): void {
+    this.drivingFilter.restart(force);
+    this.up = this.drivingFilter.up;
   }
 
-  update({ dtS, force, rate }: VehicleSample): void {
-    const rotatedUp = applyAxesRotation(this.up, rate, dtS);
-    this.gravityChange = subtract(rotatedUp, this.up);
-    this.up = normalize(interpolate(rotatedUp, force, getSmoothingGain(TIME_CONSTANT_S, dtS)));
+  update(sample: VehicleSample): void {
+    const parkingState = this.parkingDetector.update(sample, this.drivingFilter);
+    this.isParked = parkingState !== 'moving';
+    if (parkingState === 'parkedElsewhere') {
+      this.restart(this.parkingDetector.getMeanForce());
+    }
+    this.drivingFilter.update(sample, this.isParked);
+
+    const { up } = this;
+    const rate = subtract(sample.rate, this.drivingFilter.gyroBias);
+    const rotatedUp = applyAxesRotation(up, rate, sample.dtS);
+    const gravity = this.isParked ? sample.force : this.drivingFilter.up;
+    const timeConstantS = this.isParked ? PARKED_TIME_CONSTANT_S : MOVING_TIME_CONSTANT_S;
+    this.up = normalize(
+      interpolate(rotatedUp, gravity, getSmoothingGain(timeConstantS, sample.dtS)),
+    );
+    this.gravityChange = {
+      x: getCommonPart(rotatedUp.x - up.x, this.up.x - up.x),
+      y: getCommonPart(rotatedUp.y - up.y, this.up.y - up.y),
+      z: getCommonPart(rotatedUp.z - up.z, this.up.z - up.z),
+    };
   }
 }

@@ -1,0 +1,111 @@
+import { toRadians } from '../../angles';
+import { getLength, subtract, type Vector } from '../vector';
+import { getRollDeg } from '../vehicleFrame';
+import type { VehicleSample } from '../VehicleSampler';
+import { Displacement } from './Displacement';
+import { MotionHistory, type HistoryEntry } from './MotionHistory';
+import { TremorDetector } from './TremorDetector';
+import { classifyRotation, isAttitudeImpossible } from './vehicleEnvelope';
+
+/** In rad/s. A fast movement began when the rate was last below this. */
+const MAX_CALM_RATE = toRadians(10);
+/** A hand pulls at the phone for up to this long before the phone turns. */
+const GRASP_MS = 500;
+/** Tilt within the history that counts as handling when the phone trembles as in a hand. */
+const MIN_GENTLE_TILT_DEG = 15;
+const MIN_IMPOSSIBLE_ATTITUDE_MS = 300;
+/** A vehicle that tips past this has rolled over. */
+const MIN_ROLLOVER_DEG = 50;
+/** Longer than a tumbling vehicle stays upright. */
+const ROLLOVER_RECOVERY_MS = 2000;
+
+/** Detects that the phone, and not the vehicle, has moved. */
+export class HandlingDetector {
+  /** See `MotionEstimate.phoneMovedAt`. */
+  phoneMovedAt: number | null = null;
+
+  private history = new MotionHistory();
+  private tremorDetector = new TremorDetector();
+  private displacement: Displacement | null = null;
+  private runStartedAt = 0;
+  private lastCalmAt = 0;
+  private lastPossibleAttitudeAt = -Infinity;
+  /** Runs down while a vehicle that rolled over is upright again. */
+  private rolloverRemainingMs = 0;
+
+  /** `force` is the filtered force, and `up` the estimated attitude. */
+  update(sample: VehicleSample, force: Vector, up: Vector, isParked: boolean): void {
+    if (sample.dtS === 0) {
+      this.startRun(sample.t);
+    }
+    const latest = this.history.addSample(sample, force, up);
+    const isInHand = this.tremorDetector.update(sample);
+    if (getLength(sample.smoothRate) < MAX_CALM_RATE) {
+      this.lastCalmAt = sample.t;
+    }
+    if (!isAttitudeImpossible(force)) {
+      this.lastPossibleAttitudeAt = sample.t;
+    }
+
+    if (this.displacement) {
+      this.displacement.update(sample, force, isInHand);
+      if (this.displacement.isUndone(force, isParked)) {
+        this.displacement = null;
+        // The movement that has just ended must not be detected again.
+        this.history = new MotionHistory();
+      }
+    } else {
+      const start = this.findMovementStart(latest, sample.dtS, isInHand);
+      this.displacement = start && new Displacement(start, latest);
+    }
+    this.phoneMovedAt = this.displacement?.startedAt ?? this.getProvisionalMovedAt();
+  }
+
+  private startRun(timeMs: number): void {
+    this.history = new MotionHistory();
+    this.tremorDetector = new TremorDetector();
+    this.runStartedAt = timeMs;
+    this.lastCalmAt = timeMs;
+    this.lastPossibleAttitudeAt = -Infinity;
+  }
+
+  private findMovementStart(
+    latest: HistoryEntry,
+    dtS: number,
+    isInHand: boolean,
+  ): HistoryEntry | null {
+    const rotationKind = classifyRotation(this.history, latest);
+    this.trackRollover(latest, dtS, rotationKind === 'tipping');
+    const isRolledOver = this.rolloverRemainingMs > 0;
+    if (rotationKind === 'tooFast' && !isRolledOver) {
+      return this.history.findEntryFrom(this.lastCalmAt - GRASP_MS);
+    }
+    const impossibleMs = latest.t - Math.max(this.lastPossibleAttitudeAt, this.runStartedAt);
+    const isMisplaced = impossibleMs >= MIN_IMPOSSIBLE_ATTITUDE_MS && !isRolledOver;
+    if (!isMisplaced && !isInHand) {
+      return null;
+    }
+    // A slow movement has no clear start, so all of the history counts.
+    const oldest = this.history.findEntryFrom(-Infinity);
+    const { x, y } = subtract(latest.rotationDeg, oldest.rotationDeg);
+    return isMisplaced || Math.hypot(x, y) > MIN_GENTLE_TILT_DEG ? oldest : null;
+  }
+
+  /** The tumbling that follows a rollover is the vehicle's, and its peak must stay on record. */
+  private trackRollover({ up }: HistoryEntry, dtS: number, isTipping: boolean): void {
+    if (!isTipping && this.rolloverRemainingMs <= 0) {
+      return;
+    }
+    if (Math.abs(getRollDeg(up)) > MIN_ROLLOVER_DEG) {
+      this.rolloverRemainingMs = ROLLOVER_RECOVERY_MS;
+    } else {
+      this.rolloverRemainingMs -= dtS * 1000;
+    }
+  }
+
+  /** A run that starts at an impossible attitude shows no number while that is being confirmed. */
+  private getProvisionalMovedAt(): number | null {
+    const wasEverPossible = this.lastPossibleAttitudeAt >= this.runStartedAt;
+    return wasEverPossible || this.rolloverRemainingMs > 0 ? null : this.runStartedAt;
+  }
+}

@@ -15,7 +15,7 @@ import { useSheetDiagramHeight } from '../VehicleEditor/diagramLayout';
 import { FormField } from '../VehicleEditor/FormField';
 import { PlausibilityReview } from '../VehicleEditor/PlausibilityReview';
 import { TipLimitPanel } from '../VehicleEditor/TipLimitPanel';
-import { useVehicleForm } from '../VehicleEditor/useVehicleForm';
+import { announceFirstError, useVehicleForm } from '../VehicleEditor/useVehicleForm';
 
 type RoofLoad = Pick<Vehicle, 'roofLoadKg' | 'roofLoadHeightMm'>;
 
@@ -101,7 +101,7 @@ function RoofLoadForm({ vehicle, onClose }: Omit<RoofLoadSheetProps, 'isVisible'
             onPress={() => saveRoofLoad({ ...vehicle, roofLoadKg: 0 })}
           />
         )}
-        <Button label="Save" onPress={handleSubmit(reviewAndSave)} />
+        <Button label="Save" onPress={handleSubmit(reviewAndSave, announceFirstError)} />
       </ButtonRow>
     </>
   );

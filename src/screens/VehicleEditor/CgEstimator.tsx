@@ -84,7 +84,7 @@ export function CgEstimator({
             >
               {cgHeightMm === null ? '– –' : `~${toDisplayValue(cgHeightMm, unit)}`}
             </Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
               {UNIT_NAMES[unit.symbol]}
             </Text>
           </Statistic>

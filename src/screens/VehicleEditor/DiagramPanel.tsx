@@ -8,7 +8,7 @@ import { MeasurementDiagram, type DiagramSubject } from './MeasurementDiagram';
 interface DiagramPanelProps extends VehicleAppearance {
   subject: DiagramSubject;
   diagramHeight: number;
-  /** Puts the result below the diagram. */
+  /** Puts the result above the diagram, where the keyboard does not cover it. */
   isStacked?: boolean;
   /** The result of the typed values. */
   children: ReactNode;
@@ -21,7 +21,7 @@ export function DiagramPanel({
   ...diagram
 }: DiagramPanelProps): ReactElement {
   return (
-    <Panel style={[styles.panel, !isStacked && styles.row]}>
+    <Panel style={[styles.panel, isStacked ? styles.stack : styles.row]}>
       <View style={!isStacked && styles.diagram}>
         <MeasurementDiagram height={diagramHeight} {...diagram} />
       </View>
@@ -32,6 +32,7 @@ export function DiagramPanel({
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: SPACING.md },
+  stack: { flexDirection: 'column-reverse' },
   row: { alignItems: 'center', flexDirection: 'row' },
   diagram: { flex: 4 },
   result: { flex: 3 },

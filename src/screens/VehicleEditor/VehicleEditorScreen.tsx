@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { TyreClass } from '../../api/limits/tyreFriction';
 import {
   getPlausibilityQuestions,
@@ -11,7 +11,6 @@ import { findPreset } from '../../api/vehicles/presets';
 import { formatFieldText, getUnit } from '../../api/vehicles/units';
 import {
   getPresetDetails,
-  TEXT_FIELDS,
   type TextFieldName,
   type VehicleForm,
 } from '../../api/vehicles/vehicleForm';
@@ -30,7 +29,7 @@ import { PlausibilityReview } from './PlausibilityReview';
 import { TipLimitPanel } from './TipLimitPanel';
 import { TyrePicker } from './TyrePicker';
 import { useFieldScroll } from './useFieldScroll';
-import { useVehicleForm } from './useVehicleForm';
+import { announceFirstError, useVehicleForm } from './useVehicleForm';
 import { VehicleFields } from './VehicleFields';
 
 type EditorSheet =
@@ -106,10 +105,9 @@ export function VehicleEditorScreen({
   }
 
   function revealFirstError(errors: FieldErrors<VehicleForm>): void {
-    const name = TEXT_FIELDS.find(candidate => errors[candidate] !== undefined);
+    const name = announceFirstError(errors);
     if (name !== undefined) {
       scrollToField(name);
-      AccessibilityInfo.announceForAccessibility(errors[name]?.message ?? '');
     }
   }
 

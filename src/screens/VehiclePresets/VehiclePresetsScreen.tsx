@@ -78,7 +78,7 @@ export function VehiclePresetsScreen({ navigation }: ScreenProps<'VehiclePresets
                 icon={PencilIcon}
                 iconColor="tip"
                 title="Enter my own"
-                detail="Measured, or from a spec sheet"
+                detail="For anything not listed"
                 onPress={() => openEditor()}
               />
             </Panel>

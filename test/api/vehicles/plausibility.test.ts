@@ -1,8 +1,8 @@
 import { getPlausibilityQuestions } from '../../../src/api/vehicles/plausibility';
-import { VEHICLE_DETAILS } from './vehicleDetails';
+import { LOADED_SUV } from './loadedSuv';
 
 function getQuestionedFields(edits, storedVehicle) {
-  return getPlausibilityQuestions({ ...VEHICLE_DETAILS, ...edits }, 'metric', storedVehicle).map(
+  return getPlausibilityQuestions({ ...LOADED_SUV, ...edits }, 'metric', storedVehicle).map(
     question => question.field,
   );
 }
@@ -26,16 +26,16 @@ test.each([
 });
 
 test('a question quotes the value in the driver’s units', () => {
-  const [question] = getPlausibilityQuestions({ ...VEHICLE_DETAILS, cgHeightMm: 300 }, 'imperial');
+  const [question] = getPlausibilityQuestions({ ...LOADED_SUV, cgHeightMm: 300 }, 'imperial');
   expect(question.title).toBe('A centre of gravity at 11.8 in?');
 });
 
 test('a stored value is not questioned again', () => {
-  const storedVehicle = { ...VEHICLE_DETAILS, cgHeightMm: 500 };
+  const storedVehicle = { ...LOADED_SUV, cgHeightMm: 500 };
   expect(getQuestionedFields({ cgHeightMm: 500 }, storedVehicle)).toEqual([]);
 });
 
 test('a changed value is questioned although the stored one was too', () => {
-  const storedVehicle = { ...VEHICLE_DETAILS, cgHeightMm: 500 };
+  const storedVehicle = { ...LOADED_SUV, cgHeightMm: 500 };
   expect(getQuestionedFields({ cgHeightMm: 300 }, storedVehicle)).toEqual(['cgHeightMm']);
 });

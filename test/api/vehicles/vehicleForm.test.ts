@@ -7,13 +7,13 @@ import {
   parseVehicleForm,
 } from '../../../src/api/vehicles/vehicleForm';
 import { GEOMETRY_RANGES, isRoofLoadHeightValid } from '../../../src/api/vehicles/vehicleSchema';
-import { VEHICLE_DETAILS } from './vehicleDetails';
+import { LOADED_SUV } from './loadedSuv';
 
 const SEED = { seed: 20270111, numRuns: 500 };
 const UNIT_SYSTEMS = ['metric', 'imperial'];
 
 function parseEdits(edits, units = 'metric') {
-  return parseVehicleForm({ ...createVehicleForm(VEHICLE_DETAILS, units), ...edits }, units);
+  return parseVehicleForm({ ...createVehicleForm(LOADED_SUV, units), ...edits }, units);
 }
 
 const geometries = fc.record(
@@ -75,7 +75,7 @@ describe.each(UNIT_SYSTEMS)('in %s units', units => {
   test('saving an unedited form changes no stored value', () => {
     fc.assert(
       fc.property(geometries.filter(isRoofLoadHeightValid), geometry => {
-        const details = { ...VEHICLE_DETAILS, ...geometry };
+        const details = { ...LOADED_SUV, ...geometry };
         expect(parseVehicleForm(createVehicleForm(details, units), units).details).toEqual(details);
       }),
       SEED,

@@ -1,4 +1,4 @@
-export const VEHICLE_DETAILS = {
+export const LOADED_SUV = {
   name: 'Weekend rig',
   bodyType: 'suv',
   tyreClass: 'allTerrain',

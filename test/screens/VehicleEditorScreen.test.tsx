@@ -156,7 +156,7 @@ describe('while typing', () => {
     await openEditor();
     await type('Track width', '16');
     expect(screen.getByTestId('tip-limit-preview')).toHaveTextContent('– –');
-    expect(screen.getByText('Needs track width')).toBeOnTheScreen();
+    expect(screen.getByText('Check track width')).toBeOnTheScreen();
   });
 
   test('the diagram marks the focused field', async () => {

@@ -19,10 +19,11 @@ import type { VehicleFormControl } from './useVehicleForm';
 
 const MIN_LARGE_DIAGRAM_HEIGHT = 120;
 
-function getCaption({ geometry, errors }: ParsedGeometry): string {
+function getCaption(form: VehicleForm, { geometry, errors }: ParsedGeometry): string {
   if (geometry === null) {
     const field = GEOMETRY_FIELDS.find(candidate => errors[candidate] !== undefined) ?? 'trackMm';
-    return `Needs ${GEOMETRY_FIELD_LABELS[field].toLowerCase()}`;
+    const verb = form[field].trim() === '' ? 'Needs' : 'Check';
+    return `${verb} ${GEOMETRY_FIELD_LABELS[field].toLowerCase()}`;
   }
   const unloadedAngleDeg = calculateTipAngleDeg({ ...geometry, roofLoadKg: 0 });
   return geometry.roofLoadKg > 0 ? `Roof empty: ~${Math.round(unloadedAngleDeg)}°` : 'No roof load';
@@ -46,7 +47,7 @@ export function TipLimitPanel({ control, units, ...panel }: TipLimitPanelProps):
         bodyType: form.bodyType,
         hasRoofLoad: (parsed.values.roofLoadKg ?? 0) > 0,
         angleDeg: parsed.geometry && Math.round(calculateTipAngleDeg(parsed.geometry)),
-        caption: getCaption(parsed),
+        caption: getCaption(form, parsed),
       };
     },
   });

@@ -8,12 +8,12 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const NON_FINITE_PATTERN = /^[+-]?(nan|inf|infinity)$/i;
 
-/** Bounds the search for the header below title rows. */
-const MAX_HEADER_ROW = 20;
+/** Bounds the search for the header below title rows, in characters. */
+const HEADER_SEARCH_LENGTH = 16_384;
 
 interface Header {
   delimiter: string;
-  rowIndex: number;
+  rowNumber: number;
   names: string[];
 }
 
@@ -23,11 +23,12 @@ function countKnownColumns({ names }: Header): number {
 
 /** The header is the row, and the delimiter the character, that give the most known columns. */
 function findHeader(csvText: string): Header {
-  let best: Header = { delimiter: ',', rowIndex: 0, names: [] };
+  let best: Header = { delimiter: ',', rowNumber: 1, names: [] };
   for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(csvText, { delimiter, preview: MAX_HEADER_ROW });
+    const { data } = Papa.parse<string[]>(csvText.slice(0, HEADER_SEARCH_LENGTH), { delimiter });
     data.forEach((cells, rowIndex) => {
-      const header = { delimiter, rowIndex, names: cells.map(cell => cell.trim().toLowerCase()) };
+      const names = cells.map(cell => cell.trim().toLowerCase());
+      const header = { delimiter, rowNumber: rowIndex + 1, names };
       if (countKnownColumns(header) > countKnownColumns(best)) {
         best = header;
       }
@@ -38,7 +39,7 @@ function findHeader(csvText: string): Header {
     if (count !== 1) {
       const problem = count === 0 ? 'is missing' : `appears ${count} times`;
       throw new Error(
-        `row ${best.rowIndex + 1}: column ${column} ${problem}; expected the header ${COLUMNS}`,
+        `row ${best.rowNumber}: column ${column} ${problem}; expected the header ${COLUMNS}`,
       );
     }
   }
@@ -84,27 +85,30 @@ export function parseRecording(csvText: string): MotionSample[] {
   // The parser takes one line ending for the whole text, and concatenated logs can mix them.
   const text = csvText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
-  const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
-  const [error] = errors;
-  if (error !== undefined) {
-    throw new Error(`row ${(error.row ?? 0) + 1}: ${error.message}`);
-  }
   const samples: MotionSample[] = [];
-  rows.forEach((cells, rowIndex) => {
-    if (rowIndex <= header.rowIndex || cells.every(cell => cell.trim() === '')) {
-      return;
-    }
-    const sample = parseSample(cells, header, rowIndex + 1);
-    const previousT = samples.at(-1)?.t ?? -Infinity;
-    if (sample.t < previousT) {
-      throw new Error(
-        `row ${rowIndex + 1}, column t_ms: ${sample.t} is earlier than the previous ${previousT}`,
-      );
-    }
-    samples.push(sample);
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: header.delimiter,
+    step: ({ data: cells, errors: [error] }) => {
+      rowNumber += 1;
+      if (error !== undefined) {
+        throw new Error(`row ${rowNumber}: ${error.message}`);
+      }
+      if (rowNumber <= header.rowNumber || cells.every(cell => cell.trim() === '')) {
+        return;
+      }
+      const sample = parseSample(cells, header, rowNumber);
+      const previousT = samples.at(-1)?.t ?? -Infinity;
+      if (sample.t < previousT) {
+        throw new Error(
+          `row ${rowNumber}, column t_ms: ${sample.t} is earlier than the previous ${previousT}`,
+        );
+      }
+      samples.push(sample);
+    },
   });
   if (samples.length === 0) {
-    throw new Error(`row ${header.rowIndex + 2}: expected at least one sample below the header`);
+    throw new Error(`row ${header.rowNumber + 1}: expected at least one sample below the header`);
   }
   return samples;
 }

@@ -2,14 +2,22 @@ import type { ReactElement } from 'react';
 import { Text } from './Text';
 import type { ColorName } from './theme';
 
+/** In units of `fontSize`: the line's height, and the width of "~150%" with a margin. */
+export const VALUE_HEIGHT_EM = 1.15;
+export const MAX_VALUE_WIDTH_EM = 2.22;
+
+/** A smaller tilde looks like a minus sign. */
+const MIN_TILDE_SIZE = 30;
+
+// Callers size the number for the room that they have, and it is already larger than enlarged text.
+const TEXT_PROPS = { variant: 'number', allowFontScaling: false } as const;
+
 interface ApproximateValueProps {
   /** Shown rounded and without a sign; null shows dashes. */
   value: number | null;
   unit: '%' | '°';
   fontSize: number;
   color?: ColorName;
-  /** Set where the size is derived from the available room and must not grow. */
-  isFixedSize?: boolean;
   testID?: string;
 }
 
@@ -19,29 +27,33 @@ export function ApproximateValue({
   unit,
   fontSize,
   color = 'text',
-  isFixedSize = false,
   testID,
 }: ApproximateValueProps): ReactElement {
-  const textProps = { variant: 'number', allowFontScaling: !isFixedSize } as const;
-  const affixColor = color === 'text' ? 'textMuted' : color;
-  const unitFontSize = unit === '%' ? fontSize * 0.42 : fontSize;
+  const height = Math.round(fontSize * VALUE_HEIGHT_EM);
+  const tildeSize = Math.max(fontSize * 0.6, Math.min(fontSize, MIN_TILDE_SIZE));
+  const unitSize = unit === '%' ? fontSize * 0.42 : fontSize;
   return (
     <Text
-      {...textProps}
+      {...TEXT_PROPS}
       testID={testID}
       color={value === null ? 'textMuted' : color}
       numberOfLines={1}
-      style={{ fontSize, lineHeight: Math.round(fontSize * 1.15) }}
+      ellipsizeMode="clip"
+      style={{ fontSize, height, lineHeight: height }}
     >
       {value === null ? (
         '– –'
       ) : (
         <>
-          <Text {...textProps} color={color} style={{ fontSize: fontSize * 0.6 }}>
+          <Text {...TEXT_PROPS} color={color} style={{ fontSize: tildeSize }}>
             ~
           </Text>
           {Math.round(Math.abs(value))}
-          <Text {...textProps} color={affixColor} style={{ fontSize: unitFontSize }}>
+          <Text
+            {...TEXT_PROPS}
+            color={color === 'text' ? 'textMuted' : color}
+            style={{ fontSize: unitSize }}
+          >
             {unit}
           </Text>
         </>

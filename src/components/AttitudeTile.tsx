@@ -63,8 +63,7 @@ export function AttitudeTile({
           testID={`${axis}-value`}
           value={angleDeg}
           unit="°"
-          fontSize={Math.round(height * 0.37)}
-          isFixedSize
+          fontSize={Math.round(Math.min(height * 0.37, width * 0.22))}
         />
         <Text variant="footnote" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.1}>
           {angleDeg === null ? ' ' : formatDirection(axis, angleDeg)}

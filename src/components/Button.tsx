@@ -4,6 +4,7 @@ import type { Icon } from './icons';
 import { Text } from './Text';
 import { RADII, SPACING, TOUCH_TARGETS, useColors, type ColorName } from './theme';
 import { Touchable } from './Touchable';
+import { useWindowLayout } from './useWindowLayout';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
 
@@ -27,22 +28,20 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
-  size = 'button',
+  size,
   icon: ButtonIcon,
   isDisabled = false,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const { isShort } = useWindowLayout();
+  const minHeight = TOUCH_TARGETS[size ?? (isShort ? 'standard' : 'button')];
   const { fill, label: labelColor } = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[
-        styles.button,
-        { minHeight: TOUCH_TARGETS[size] },
-        fill && { backgroundColor: colors[fill] },
-      ]}
+      style={[styles.button, { minHeight }, fill && { backgroundColor: colors[fill] }]}
     >
       {ButtonIcon && <ButtonIcon color={colors[labelColor]} size={22} />}
       <Text

@@ -6,7 +6,8 @@ import type { Drive } from '../api/drives/driveSchema';
 import { MAX_DISPLAY_PCT, toDisplayPct } from '../api/limits/advisory';
 import { SurfaceIcon } from './artwork/SurfaceIcon';
 import { formatCondition, formatCount } from './format';
-import { FONTS, useColors } from './theme';
+import { Text } from './Text';
+import { FONTS, SPACING, useColors } from './theme';
 import { useLayoutSize } from './useLayoutSize';
 
 const CHART_HEIGHT = 84;
@@ -14,6 +15,8 @@ const ICON_SIZE = 18;
 const HEIGHT = CHART_HEIGHT + ICON_SIZE + 6;
 const MARKER_RADIUS = 6;
 const AXIS_WIDTH = 32;
+const MIN_ICON_SPAN = 22;
+const MIN_LABEL_SPAN = 92;
 const LIMIT_PCT = 100;
 
 interface DriveTimelineProps {
@@ -54,7 +57,7 @@ function TimelineChart({
   const surfaceSpans = drive.surfaceLog.map((entry, index) => {
     const x = toX(entry.elapsedMs);
     const endX = toX(drive.surfaceLog[index + 1]?.elapsedMs ?? durationMs);
-    return { surface: entry.surface, x, hasRoomForIcon: endX - x >= ICON_SIZE + 4 };
+    return { entry, x, spanWidth: endX - x };
   });
   const line = {
     fill: 'none',
@@ -105,10 +108,15 @@ function TimelineChart({
         </G>
       </Svg>
       {surfaceSpans.map(
-        ({ surface, x, hasRoomForIcon }, index) =>
-          hasRoomForIcon && (
-            <View key={index} style={[styles.icon, { left: x + MARKER_RADIUS }]}>
-              <SurfaceIcon surface={surface} color={colors.textMuted} size={ICON_SIZE} />
+        ({ entry, x, spanWidth }, index) =>
+          spanWidth >= MIN_ICON_SPAN && (
+            <View key={index} style={[styles.span, { left: x + MARKER_RADIUS }]}>
+              <SurfaceIcon surface={entry.surface} color={colors.textMuted} size={ICON_SIZE} />
+              {spanWidth >= MIN_LABEL_SPAN && (
+                <Text variant="footnote" color="textMuted" allowFontScaling={false}>
+                  {formatCondition(entry)}
+                </Text>
+              )}
             </View>
           ),
       )}
@@ -138,5 +146,5 @@ export const DriveTimeline = memo(function DriveTimelineView(
 
 const styles = StyleSheet.create({
   timeline: { height: HEIGHT },
-  icon: { bottom: 0, position: 'absolute' },
+  span: { bottom: 0, flexDirection: 'row', gap: SPACING.xs, position: 'absolute' },
 });

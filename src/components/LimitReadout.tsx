@@ -54,7 +54,6 @@ export const LimitReadout = memo(function LimitReadoutView({
         unit="%"
         fontSize={fontSize}
         color={getAlertColor(level)}
-        isFixedSize
       />
       <View style={[styles.bar, { backgroundColor: colors.controlBackground }]}>
         <View

@@ -116,7 +116,6 @@ export const MomentCard = memo(function MomentCardView(props: MomentCardProps): 
             value={toDisplayPct(percentages[moment.nearer])}
             unit="%"
             fontSize={68 * scale}
-            isFixedSize
           />
           <Text {...getTextProps(16)}>{details.join(' · ')}</Text>
           <Text color="textMuted" {...getTextProps(13)}>

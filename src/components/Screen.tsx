@@ -73,7 +73,11 @@ export function Screen({
               <ScrollView
                 scrollEnabled={isScrollEnabled}
                 style={styles.fill}
-                contentContainerStyle={[styles.aside, { paddingLeft: gutter }]}
+                contentContainerStyle={[
+                  styles.aside,
+                  layout === 'centered' && styles.centered,
+                  { paddingLeft: gutter },
+                ]}
               >
                 {aside}
               </ScrollView>
@@ -118,7 +122,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { alignSelf: 'center', flex: 1, width: '100%' },
   columns: { flex: 1, flexDirection: 'row' },
-  aside: { flexGrow: 1, gap: SPACING.md, justifyContent: 'center' },
+  aside: { flexGrow: 1, gap: SPACING.md },
   pinnedAside: { paddingBottom: SPACING.md },
   main: { flex: 1.25 },
   content: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.md },

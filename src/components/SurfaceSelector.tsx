@@ -15,16 +15,16 @@ import { useWindowLayout } from './useWindowLayout';
 const SURFACE_DESCRIPTIONS: Record<Surface, string> = {
   tarmac: 'Or concrete',
   gravel: 'Or dry dirt',
-  rock: 'Slabs, boulders',
+  rock: 'Solid slabs',
   sand: 'Beach, dunes',
-  mud: 'Wet grass, clay',
+  mud: 'Or wet grass',
   snow: 'Ice is slicker',
 };
 
 const SURFACE_DETAILS: Record<Surface, string> = {
-  tarmac: 'Sealed roads and concrete.',
+  tarmac: 'Any sealed road, in tarmac or concrete.',
   gravel: 'Loose stone, dry dirt and dry grass.',
-  rock: 'Slabs, ledges and boulders.',
+  rock: 'Bare, solid rock. For loose stones, pick gravel.',
   sand: 'Beaches, dunes and soft dust. One value, wet or dry.',
   mud: 'Mud, clay, wet dirt and wet grass.',
   snow: 'Packed snow. Ice is slicker than this: expect to slide sooner than shown.',
@@ -102,9 +102,11 @@ export function SurfaceSelector({
           </View>
         ))}
       </View>
-      <Text variant="caption" color="textMuted">
-        {SURFACE_DETAILS[condition.surface]}
-      </Text>
+      {!isShort && (
+        <Text variant="caption" color="textMuted">
+          {SURFACE_DETAILS[condition.surface]}
+        </Text>
+      )}
       <Panel isList>
         <SwitchRow
           title="Wet"

@@ -1,7 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ContourBackdrop } from '../components/artwork/Contours';
+import { getVehicleAppearance, VehicleFigure } from '../components/artwork/VehicleFigure';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
+import { SPACING } from '../components/theme';
+import { useWindowLayout } from '../components/useWindowLayout';
 import { useAppState, useVehicle } from './AppContext';
 import type { ScreenProps } from './routes';
 import { AdvisoryPoints } from './shared/AdvisoryPoints';
@@ -14,6 +19,8 @@ export function DisclaimerScreen({ navigation, route }: ScreenProps<'Disclaimer'
   const updateSettings = useAppState(state => state.updateSettings);
   const { runAction, errorMessage } = useAsyncAction();
   const [isLevelSheetVisible, setIsLevelSheetVisible] = useState(false);
+  const { height, isWide, isCompact } = useWindowLayout();
+  const figureSize = height * (isWide ? 0.45 : 0.25);
 
   async function acceptDisclaimer(): Promise<void> {
     await updateSettings({ disclaimerAccepted: true });
@@ -29,9 +36,27 @@ export function DisclaimerScreen({ navigation, route }: ScreenProps<'Disclaimer'
       title="Before you drive"
       onBack={navigation.goBack}
       errorMessage={errorMessage}
+      layout="centered"
+      backdrop={<ContourBackdrop />}
+      aside={
+        <View style={styles.hero}>
+          {(isWide || !isCompact) && (
+            <VehicleFigure
+              view="rear"
+              width={figureSize}
+              height={figureSize}
+              rotationDeg={20}
+              backgroundColor="background"
+              {...getVehicleAppearance(vehicle)}
+            />
+          )}
+          <Text variant="headline" isCentered>
+            Sidehill advises. You&nbsp;decide.
+          </Text>
+        </View>
+      }
       footer={<Button label="I understand" onPress={() => runAction(acceptDisclaimer)} />}
     >
-      <Text variant="headline">Sidehill advises.{'\n'}You decide.</Text>
       <AdvisoryPoints />
       <LevelGroundSheet
         isVisible={isLevelSheetVisible}
@@ -41,3 +66,7 @@ export function DisclaimerScreen({ navigation, route }: ScreenProps<'Disclaimer'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: SPACING.sm, marginBottom: SPACING.sm },
+});

@@ -76,6 +76,10 @@ export class DriveSession {
     };
   }
 
+  getReading(): Reading {
+    return this.processor.getReading();
+  }
+
   start(): void {
     if (this.phase === 'created') {
       this.startSensors();

@@ -27,6 +27,9 @@ export class DotTrail {
   }
 
   addPosition({ t, lateralRatio: x, longitudinalRatio: y }: DotPosition): void {
+    if (this.headTime === -Infinity) {
+      this.markers.forEach(marker => marker.setValue({ x, y }));
+    }
     if (Math.abs(t - this.headTime) < TRAIL_INTERVAL_MS) {
       return;
     }

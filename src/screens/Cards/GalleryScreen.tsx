@@ -7,12 +7,13 @@ import { EmptyState, IconArtwork } from '../../components/EmptyState';
 import { ImagesIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
 import { Touchable } from '../../components/Touchable';
+import { useWindowLayout } from '../../components/useWindowLayout';
 import { VirtualizedGrid } from '../../components/VirtualizedGrid';
 import { useAppState } from '../AppContext';
 import type { ScreenProps } from '../routes';
 import { useCardContent } from './useCardContent';
 
-const MIN_THUMBNAIL_WIDTH = 136;
+const MIN_THUMBNAIL_WIDTHS = { phone: 136, tablet: 200 };
 
 interface ThumbnailProps {
   card: Card;
@@ -43,6 +44,7 @@ function Thumbnail({ card, width, onPress }: ThumbnailProps): ReactElement {
 }
 
 export function GalleryScreen({ navigation }: ScreenProps<'Gallery'>): ReactElement {
+  const { isTablet } = useWindowLayout();
   const cards = useAppState(state => state.cards);
   return (
     <Screen
@@ -53,7 +55,7 @@ export function GalleryScreen({ navigation }: ScreenProps<'Gallery'>): ReactElem
     >
       <VirtualizedGrid
         items={cards}
-        minColumnWidth={MIN_THUMBNAIL_WIDTH}
+        minColumnWidth={MIN_THUMBNAIL_WIDTHS[isTablet ? 'tablet' : 'phone']}
         emptyState={
           <EmptyState
             artwork={<IconArtwork icon={ImagesIcon} />}

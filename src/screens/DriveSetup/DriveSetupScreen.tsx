@@ -23,7 +23,7 @@ export function DriveSetupScreen({ navigation, route }: ScreenProps<'DriveSetup'
   const { units, disclaimerAccepted } = useAppState(state => state.settings);
   const updateVehicle = useAppState(state => state.updateVehicle);
   const { runEveryAction, errorMessage } = useAsyncAction();
-  const { isShort } = useWindowLayout();
+  const { isCompact } = useWindowLayout();
   const [openSheet, setOpenSheet] = useState<'roofLoad' | 'levelGround' | null>(null);
   const condition = { surface: vehicle.lastSurface, wet: vehicle.lastWet };
   const isCalibrated = vehicle.calibration !== null;
@@ -79,7 +79,7 @@ export function DriveSetupScreen({ navigation, route }: ScreenProps<'DriveSetup'
         </>
       }
       footer={
-        <Button label="Start drive" size={isShort ? 'button' : 'driving'} onPress={startDrive} />
+        <Button label="Start drive" size={isCompact ? undefined : 'driving'} onPress={startDrive} />
       }
     >
       <SurfaceSelector

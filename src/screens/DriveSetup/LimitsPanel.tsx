@@ -10,9 +10,9 @@ import { formatCondition } from '../../components/format';
 import { Panel } from '../../components/Panel';
 import { Statistic } from '../../components/Statistic';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme';
 import { useLayoutSize } from '../../components/useLayoutSize';
-
-const FIGURE_HEIGHT = 112;
+import { useWindowLayout } from '../../components/useWindowLayout';
 
 interface LimitsPanelProps {
   vehicle: Vehicle;
@@ -22,6 +22,8 @@ interface LimitsPanelProps {
 /** The side slopes at which the parked vehicle slides and tips. */
 export function LimitsPanel({ vehicle, condition }: LimitsPanelProps): ReactElement {
   const [figureSize, handleFigureLayout] = useLayoutSize();
+  const { isTablet } = useWindowLayout();
+  const fontSize = isTablet ? 60 : 46;
   const gripAngleDeg = calculateLimitAngleDeg(getFrictionCoefficient(vehicle.tyreClass, condition));
   const tipAngleDeg = calculateTipAngleDeg(vehicle);
   const firstLimit = tipAngleDeg < gripAngleDeg ? 'tip' : 'slide';
@@ -29,9 +31,12 @@ export function LimitsPanel({ vehicle, condition }: LimitsPanelProps): ReactElem
     <Panel style={styles.panel}>
       <View style={styles.row}>
         <Statistic label="Grip limit" labelColor="grip">
-          <ApproximateValue testID="grip-limit" value={gripAngleDeg} unit="°" fontSize={46} />
+          <ApproximateValue testID="grip-limit" value={gripAngleDeg} unit="°" fontSize={fontSize} />
         </Statistic>
-        <View onLayout={handleFigureLayout} style={styles.figure}>
+        <View
+          onLayout={handleFigureLayout}
+          style={[styles.figure, isTablet && styles.tabletFigure]}
+        >
           {figureSize && (
             <View style={StyleSheet.absoluteFill}>
               <VehicleFigure
@@ -44,7 +49,7 @@ export function LimitsPanel({ vehicle, condition }: LimitsPanelProps): ReactElem
           )}
         </View>
         <Statistic label="Tip limit" labelColor="tip" align="flex-end">
-          <ApproximateValue testID="tip-limit" value={tipAngleDeg} unit="°" fontSize={46} />
+          <ApproximateValue testID="tip-limit" value={tipAngleDeg} unit="°" fontSize={fontSize} />
         </Statistic>
       </View>
       <Text variant="caption" color="textMuted" isCentered>
@@ -55,7 +60,8 @@ export function LimitsPanel({ vehicle, condition }: LimitsPanelProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 0, paddingTop: 8 },
+  panel: { gap: 0, paddingTop: SPACING.sm },
   row: { alignItems: 'center', flexDirection: 'row' },
-  figure: { flex: 1, height: FIGURE_HEIGHT },
+  figure: { flex: 1, height: 112 },
+  tabletFigure: { height: 320 },
 });

@@ -23,7 +23,7 @@ export function DriveSummaryScreen({
 }: ScreenProps<'DriveSummary'>): ReactElement {
   const { driveId } = route.params;
   const { imageSharer } = useServices();
-  const { isShort } = useWindowLayout();
+  const { isCompact } = useWindowLayout();
   const drive = useRecord(state => state.drives.find(({ id }) => id === driveId));
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -98,7 +98,7 @@ export function DriveSummaryScreen({
       footer={
         <>
           {cardButtons}
-          {!isShort && discardButton}
+          {!isCompact && discardButton}
         </>
       }
     >
@@ -106,7 +106,7 @@ export function DriveSummaryScreen({
         <MomentCarousel drive={drive} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
       ) : (
         <EmptyState
-          artwork={!isShort && <ClimbingVehicle {...getVehicleAppearance(drive.vehicle)} />}
+          artwork={!isCompact && <ClimbingVehicle {...getVehicleAppearance(drive.vehicle)} />}
           title={hasValidReading(drive) ? 'A quiet drive' : 'No readings'}
           message={
             hasValidReading(drive)
@@ -115,7 +115,7 @@ export function DriveSummaryScreen({
           }
         />
       )}
-      {isShort && discardButton}
+      {isCompact && discardButton}
       <ConfirmSheet
         isVisible={isDiscarding}
         title="Discard this drive?"

@@ -4,7 +4,7 @@ import { clamp } from '../../api/clamp';
 import type { Drive } from '../../api/drives/driveSchema';
 import { CARD_ASPECT_RATIO, MomentCard } from '../../components/MomentCard';
 import { Section } from '../../components/Section';
-import { RADII, SPACING } from '../../components/theme';
+import { RADII, SPACING, useColors } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
 import { useLayoutSize } from '../../components/useLayoutSize';
 import { useReducedMotion } from '../../components/useReducedMotion';
@@ -27,6 +27,7 @@ export function MomentCarousel({
   selectedIndex,
   onSelect,
 }: MomentCarouselProps): ReactElement {
+  const colors = useColors();
   const { gutter } = useWindowLayout();
   const isReducedMotion = useReducedMotion();
   const [size, handleLayout] = useLayoutSize();
@@ -75,9 +76,12 @@ export function MomentCarousel({
                   onSelect(index);
                   scrollToCard(index, !isReducedMotion);
                 }}
-                style={[styles.card, index !== selectedIndex && styles.unselected]}
+                style={styles.card}
               >
                 <MomentCard moment={moment} vehicle={vehicle} width={cardWidth} />
+                {index === selectedIndex && moments.length > 1 && (
+                  <View style={[styles.selection, { borderColor: colors.grip }]} />
+                )}
               </Touchable>
             ))}
           </ScrollView>
@@ -91,5 +95,5 @@ const styles = StyleSheet.create({
   viewport: { flexGrow: 1, minHeight: MIN_CARD_HEIGHT },
   cards: { alignItems: 'flex-start', gap: GAP },
   card: { borderRadius: RADII.panel, overflow: 'hidden' },
-  unselected: { opacity: 0.55 },
+  selection: { borderRadius: RADII.panel, borderWidth: 2, inset: 0, position: 'absolute' },
 });

@@ -15,8 +15,8 @@ import { useAnnouncement } from '../../components/useAnnouncement';
 import { getLiveMessage, type BannerTone, type LiveMessage } from './liveMessage';
 import { useDisplay } from './useDisplay';
 
-/** The longest sentence, in units of the font size. */
-const SENTENCE_WIDTH_EM = 16.6;
+/** The mean of the widest message, in units of the font size. */
+const CHARACTER_WIDTH_EM = 0.385;
 const PADDING = SPACING.md;
 
 const TONES: Record<BannerTone, { icon: Icon | null; fill: ColorName; color: ColorName }> = {
@@ -47,10 +47,11 @@ export function LiveBanner({ session, width, height }: LiveBannerProps): ReactEl
   const { icon: ToneIcon, fill, color } = TONES[message.tone];
   const iconSize = height * 0.42;
   const textWidth = width - 2 * PADDING - iconSize - SPACING.sm;
-  const fontSize = Math.min(height * 0.36, textWidth / SENTENCE_WIDTH_EM);
+
   useAnnouncement(getAnnouncement(message));
 
-  function renderLine(text: string, size: number): ReactElement {
+  function renderLine(text: string, maxSize: number): ReactElement {
+    const size = Math.min(maxSize, textWidth / (text.length * CHARACTER_WIDTH_EM));
     return (
       <Text
         color={color}
@@ -72,8 +73,8 @@ export function LiveBanner({ session, width, height }: LiveBannerProps): ReactEl
     >
       {ToneIcon && <ToneIcon color={colors[color]} size={iconSize} />}
       <View style={styles.text}>
-        {renderLine(message.title, fontSize)}
-        {message.detail !== null && renderLine(message.detail, fontSize * 0.86)}
+        {renderLine(message.title, height * 0.36)}
+        {message.detail !== null && renderLine(message.detail, height * 0.29)}
       </View>
     </View>
   );

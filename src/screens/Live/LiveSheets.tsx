@@ -53,7 +53,7 @@ export function YawFixSheet({ session, vehicle, onClose }: LiveSheetProps): Reac
   const { runAction, errorMessage } = useAsyncAction();
   const errorDeg = Math.abs(wrapDegrees(mountYawDeg - vehicle.mountYawDeg));
   return (
-    <Sheet isVisible title={`The mount dial is ~${errorDeg}° off`} onClose={onClose}>
+    <Sheet isVisible title={`Dial is ~${errorDeg}° off`} onClose={onClose}>
       {errorMessage !== null && <Notice tone="error" title={errorMessage} />}
       <Confirmation
         message={`Your turns show the phone pointing ~${Math.abs(mountYawDeg)}° ${formatYaw(mountYawDeg)}. Until the dial matches, a lean is partly read as a climb. Find forward in Mount check sets it more precisely.`}

@@ -1,4 +1,5 @@
 import { clamp } from '../../api/clamp';
+import { MAX_VALUE_WIDTH_EM, VALUE_HEIGHT_EM } from '../../components/ApproximateValue';
 import { READOUT_CHROME_HEIGHT } from '../../components/LimitReadout';
 import { SPACING, TOUCH_TARGETS } from '../../components/theme';
 import type { WindowLayout } from '../../components/useWindowLayout';
@@ -6,14 +7,9 @@ import type { WindowLayout } from '../../components/useWindowLayout';
 export const STATUS_ROW_HEIGHT = 24;
 export const READOUT_GAP = SPACING.lg;
 
-/** The width of "~150%" and the line height of the digits, in units of their font size. */
-const READOUT_WIDTH_EM = 2.14;
-const READOUT_HEIGHT_EM = 1.15;
-const MIN_DIGIT_SIZE = 40;
+const MIN_DIGIT_SIZE = 50;
 const MAX_DIGIT_SIZE = 150;
 const MIN_PLOT_HEIGHT = 150;
-const MIN_TABLET_SIZE = 600;
-const COMPACT_HEIGHT = 640;
 
 export interface LiveLayout {
   gap: number;
@@ -27,13 +23,20 @@ export interface LiveLayout {
 }
 
 /** Sizes depend only on the window, so nothing on Live moves when a reading changes. */
-export function calculateLiveLayout({ width, height, gutter, isWide }: WindowLayout): LiveLayout {
-  const isTablet = Math.min(width, height) >= MIN_TABLET_SIZE;
-  const isCompact = height < COMPACT_HEIGHT;
+export function calculateLiveLayout({
+  width,
+  height,
+  gutter,
+  isWide,
+  isCompact,
+  isTablet,
+}: WindowLayout): LiveLayout {
   const gap = isCompact ? SPACING.sm : SPACING.md;
   const columnWidth = isWide ? (width - 2 * gutter) * 0.52 : width - 2 * gutter;
-  const bannerHeight = isTablet ? 80 : 56;
-  const tileHeight = isTablet ? 140 : clamp(height * 0.115, TOUCH_TARGETS.driving, 92);
+  const bannerHeight = isTablet ? 96 : 56;
+  const tileHeight = isTablet
+    ? height * (isWide ? 0.4 : 0.14)
+    : clamp(height * 0.115, TOUCH_TARGETS.driving, 92);
 
   // In a wide window the status row is above the plot, in the other column.
   const statusHeight = isWide ? 0 : STATUS_ROW_HEIGHT + gap;
@@ -41,14 +44,14 @@ export function calculateLiveLayout({ width, height, gutter, isWide }: WindowLay
     statusHeight + READOUT_CHROME_HEIGHT + bannerHeight + TOUCH_TARGETS.driving + 4 * gap;
   const digitSize = clamp(
     Math.min(
-      (columnWidth - READOUT_GAP) / 2 / READOUT_WIDTH_EM,
-      (height - fixedHeight) / READOUT_HEIGHT_EM,
+      (columnWidth - READOUT_GAP) / 2 / MAX_VALUE_WIDTH_EM,
+      (height - fixedHeight) / VALUE_HEIGHT_EM,
     ),
     MIN_DIGIT_SIZE,
     MAX_DIGIT_SIZE,
   );
 
-  const freeHeight = height - fixedHeight - digitSize * READOUT_HEIGHT_EM;
+  const freeHeight = height - fixedHeight - digitSize * VALUE_HEIGHT_EM;
   const hasPlot = isWide || freeHeight >= MIN_PLOT_HEIGHT;
   const heightForTiles = hasPlot && !isWide ? freeHeight - MIN_PLOT_HEIGHT - gap : freeHeight;
   return {

@@ -1,5 +1,5 @@
 import type { DriveSession } from '../../api/drives/DriveSession';
-import type { ReadingValues } from '../../api/drives/reading';
+import type { Reading, ReadingValues } from '../../api/drives/reading';
 
 /** Below a point on the plot and a point at a silhouette's roof, and above a parked sensor's noise. */
 const MIN_RATIO_CHANGE = 0.005;
@@ -15,7 +15,8 @@ function isVisiblyDifferent(a: ReadingValues, b: ReadingValues): boolean {
 }
 
 /**
- * Calls `listener` for each reading that has values, and repeats the previous values until they
+ * Calls `listener` for the current reading and each later one that has values,
+ * and repeats the previous values until they
  * differ visibly, so that nothing is redrawn while the vehicle is parked.
  */
 export function subscribeToSteadyValues(
@@ -23,10 +24,12 @@ export function subscribeToSteadyValues(
   listener: (values: ReadingValues, t: number) => void,
 ): () => void {
   let shown: ReadingValues | undefined;
-  return session.subscribeToReadings(({ t, values }) => {
+  function handleReading({ t, values }: Reading): void {
     if (values !== null) {
       shown = shown === undefined || isVisiblyDifferent(shown, values) ? values : shown;
       listener(shown, t);
     }
-  });
+  }
+  handleReading(session.getReading());
+  return session.subscribeToReadings(handleReading);
 }

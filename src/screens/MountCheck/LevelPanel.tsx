@@ -8,9 +8,7 @@ import { Panel } from '../../components/Panel';
 import { Statistic } from '../../components/Statistic';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme';
-import type { Attitude, MountAttitude } from './useMountAttitude';
-
-const MAX_LEVEL_TILT_DEG = 2;
+import type { MountAttitude } from './useMountAttitude';
 
 const POSTURE_LABELS: Record<PhonePosture, string> = {
   flat: 'flat',
@@ -30,15 +28,6 @@ function formatPose({ posture, leanBackDeg }: PhonePose): string {
     return `${label}, tilted ${angleDeg}°`;
   }
   return `${label}, leaning ${leanBackDeg > 0 ? 'back' : 'forward'} ${angleDeg}°`;
-}
-
-function formatWarning(attitude: Attitude | null): string | null {
-  if (attitude === null) {
-    return 'Waiting for the sensors.';
-  }
-  return Math.hypot(attitude.rollDeg, attitude.pitchDeg) > MAX_LEVEL_TILT_DEG
-    ? 'If the ground is level, the phone has moved. Tap Re-level.'
-    : null;
 }
 
 function Angle({ axis, angleDeg }: { axis: AttitudeAxis; angleDeg: number | null }): ReactElement {
@@ -64,7 +53,6 @@ export function LevelPanel({
   animatedRollDeg,
   animatedPitchDeg,
 }: LevelPanelProps): ReactElement {
-  const warning = formatWarning(attitude);
   return (
     <Panel style={styles.panel}>
       <View style={styles.row}>
@@ -76,16 +64,9 @@ export function LevelPanel({
         <Angle axis="roll" angleDeg={attitude?.rollDeg ?? null} />
         <Angle axis="pitch" angleDeg={attitude?.pitchDeg ?? null} />
       </View>
-      <View>
-        <Text variant="caption" color="textMuted">
-          {formatPose(pose)}
-        </Text>
-        {warning !== null && (
-          <Text variant="caption" color="warning">
-            {warning}
-          </Text>
-        )}
-      </View>
+      <Text variant="caption" color="textMuted">
+        {formatPose(pose)}
+      </Text>
     </Panel>
   );
 }

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getPhonePose } from '../../api/motion/phonePose';
 import { Button, ButtonRow } from '../../components/Button';
 import { CompassIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme';
 import { useWindowLayout } from '../../components/useWindowLayout';
 import { YawDial } from '../../components/YawDial/YawDial';
 import { useAppState, useVehicle } from '../AppContext';
@@ -14,16 +15,13 @@ import { SensorsUnavailableScreen } from '../shared/SensorsUnavailableScreen';
 import { useKeepAwake } from '../shared/useKeepAwake';
 import { useMotionSamples } from '../shared/useMotionSamples';
 import { useAsyncAction } from '../useAsyncAction';
+import { calculateDialLayout } from './dialLayout';
 import { FindForwardSheet } from './FindForwardSheet';
 import { LevelPanel } from './LevelPanel';
+import { MountInstruction } from './MountInstruction';
 import { useForwardSearch } from './useForwardSearch';
 import { useMountAttitude } from './useMountAttitude';
 import { YawStepper } from './YawStepper';
-
-const MIN_DIAL_SIZE = 180;
-const MAX_DIAL_SIZE = 420;
-/** What the header, the controls and the footer take in one column, and the header in two. */
-const RESERVED_HEIGHTS = { oneColumn: 500, twoColumns: 80 };
 
 export function MountCheckScreen({ navigation, route }: ScreenProps<'MountCheck'>): ReactElement {
   const { vehicleId } = route.params;
@@ -31,7 +29,7 @@ export function MountCheckScreen({ navigation, route }: ScreenProps<'MountCheck'
   const disclaimerAccepted = useAppState(state => state.settings.disclaimerAccepted);
   const updateVehicle = useAppState(state => state.updateVehicle);
   const { runAction, runEveryAction, errorMessage } = useAsyncAction();
-  const { contentWidth, height, isWide } = useWindowLayout();
+  const { dialSize, hasButtonsBeside } = calculateDialLayout(useWindowLayout());
   const [unsavedYawDeg, setUnsavedYawDeg] = useState<number | null>(null);
   const [isDragging, setIsDragging] = useState(false);
   const [isLevelSheetVisible, setIsLevelSheetVisible] = useState(false);
@@ -70,16 +68,19 @@ export function MountCheckScreen({ navigation, route }: ScreenProps<'MountCheck'
   }
 
   const pose = getPhonePose(calibration.gravityRef);
-  const dialRoom = height - (isWide ? RESERVED_HEIGHTS.twoColumns : RESERVED_HEIGHTS.oneColumn);
-  const dialSize = Math.min(
-    Math.max(MIN_DIAL_SIZE, dialRoom),
-    contentWidth * (isWide ? 0.44 : 0.9),
-    MAX_DIAL_SIZE,
-  );
-  const instruction = (
-    <Text variant="caption" color="textMuted" isCentered>
-      Turn the dial until the phone in the picture sits like yours, or let Sidehill find forward.
-    </Text>
+  const isStalled = sensors.status === 'stalled';
+  const instruction = <MountInstruction attitude={level.attitude} isStalled={isStalled} />;
+  const dialButtons = (
+    <>
+      <YawStepper yawDeg={yawDeg} isStacked={hasButtonsBeside} onChange={changeYaw} />
+      <Button
+        label="Find forward"
+        icon={hasButtonsBeside ? undefined : CompassIcon}
+        variant="secondary"
+        size="standard"
+        onPress={forwardSearch.start}
+      />
+    </>
   );
 
   return (
@@ -91,17 +92,20 @@ export function MountCheckScreen({ navigation, route }: ScreenProps<'MountCheck'
       isScrollEnabled={!isDragging}
       aside={
         <>
-          {!isWide && instruction}
-          <YawDial
-            yawDeg={yawDeg}
-            size={dialSize}
-            isPhoneFlat={pose.posture === 'flat' || pose.posture === 'faceDown'}
-            onChange={changeYaw}
-            onDrag={draggedYawDeg => {
-              setIsDragging(true);
-              setUnsavedYawDeg(draggedYawDeg);
-            }}
-          />
+          {!hasButtonsBeside && instruction}
+          <View style={styles.dialRow}>
+            <YawDial
+              yawDeg={yawDeg}
+              size={dialSize}
+              isPhoneFlat={pose.posture === 'flat' || pose.posture === 'faceDown'}
+              onChange={changeYaw}
+              onDrag={draggedYawDeg => {
+                setIsDragging(true);
+                setUnsavedYawDeg(draggedYawDeg);
+              }}
+            />
+            {hasButtonsBeside && <View style={styles.buttonColumn}>{dialButtons}</View>}
+          </View>
         </>
       }
       footer={
@@ -115,20 +119,8 @@ export function MountCheckScreen({ navigation, route }: ScreenProps<'MountCheck'
         </ButtonRow>
       }
     >
-      <YawStepper yawDeg={yawDeg} onChange={changeYaw} />
-      <Button
-        label="Find forward"
-        icon={CompassIcon}
-        variant="secondary"
-        size="standard"
-        onPress={forwardSearch.start}
-      />
-      <LevelPanel
-        {...level}
-        pose={pose}
-        attitude={sensors.status === 'stalled' ? null : level.attitude}
-      />
-      {isWide && instruction}
+      {hasButtonsBeside ? instruction : dialButtons}
+      <LevelPanel {...level} pose={pose} attitude={isStalled ? null : level.attitude} />
       {forwardSearch.progress && (
         <FindForwardSheet
           progress={forwardSearch.progress}
@@ -144,3 +136,13 @@ export function MountCheckScreen({ navigation, route }: ScreenProps<'MountCheck'
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  dialRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    justifyContent: 'center',
+  },
+  buttonColumn: { flex: 1, gap: SPACING.sm, maxWidth: 200 },
+});

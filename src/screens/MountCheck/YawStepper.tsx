@@ -8,25 +8,33 @@ import { SPACING } from '../../components/theme';
 
 interface YawStepperProps {
   yawDeg: number;
+  /** Puts the value above the buttons, for a narrow column. */
+  isStacked: boolean;
   onChange: (yawDeg: number) => void;
 }
 
-export function YawStepper({ yawDeg, onChange }: YawStepperProps): ReactElement {
+export function YawStepper({ yawDeg, isStacked, onChange }: YawStepperProps): ReactElement {
+  const value = (
+    <Text variant="number" testID="mount-yaw" isCentered style={styles.value}>
+      {`${yawDeg < 0 ? '−' : ''}${Math.abs(yawDeg)}°`}
+    </Text>
+  );
   return (
-    <View style={styles.row}>
-      <IconButton
-        icon={MinusIcon}
-        label="Turn 1 degree left"
-        onPress={() => onChange(wrapDegrees(yawDeg - 1))}
-      />
-      <Text variant="number" testID="mount-yaw" isCentered style={styles.value}>
-        {`${yawDeg < 0 ? '−' : ''}${Math.abs(yawDeg)}°`}
-      </Text>
-      <IconButton
-        icon={PlusIcon}
-        label="Turn 1 degree right"
-        onPress={() => onChange(wrapDegrees(yawDeg + 1))}
-      />
+    <View>
+      {isStacked && value}
+      <View style={styles.row}>
+        <IconButton
+          icon={MinusIcon}
+          label="Turn 1 degree left"
+          onPress={() => onChange(wrapDegrees(yawDeg - 1))}
+        />
+        {!isStacked && value}
+        <IconButton
+          icon={PlusIcon}
+          label="Turn 1 degree right"
+          onPress={() => onChange(wrapDegrees(yawDeg + 1))}
+        />
+      </View>
     </View>
   );
 }

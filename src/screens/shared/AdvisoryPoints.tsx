@@ -10,7 +10,7 @@ export function AdvisoryPoints(): ReactElement {
         icon={GaugeIcon}
         iconColor="grip"
         title="Readings are estimates"
-        detail="They are advisories, not safety determinations. The limits rest on published engineering values and on the figures you enter, so each is marked “~”."
+        detail="They are advisories, not safety determinations. The limits rest on published engineering values and on the figures you enter."
       />
       <RowDivider />
       <InfoRow

@@ -1,16 +1,10 @@
-import { toDegrees } from '../angles';
+import { toDegrees, toRadians } from '../angles';
 import type { MotionSample } from '../services';
 import type { Calibration } from './calibrationSchema';
+import { getSmoothingGain } from './filters/smoothing';
 import { SteadinessDetector } from './SteadinessDetector';
 import { GRAVITY_MPS2 } from './types';
-import {
-  addScaled,
-  applyAxesRotation,
-  getLength,
-  subtract,
-  ZERO_VECTOR,
-  type Vector,
-} from './vector';
+import { addScaled, applyAxesRotation, scale, subtract, ZERO_VECTOR, type Vector } from './vector';
 import { toDialDeg } from './vehicleFrame';
 import { VehicleSampler, type VehicleSample } from './VehicleSampler';
 
@@ -24,15 +18,22 @@ export type ForwardProgress =
   | { status: 'found'; mountYawDeg: number }
   | { status: 'refused'; reason: ForwardRefusalReason };
 
-/** Horizontal acceleration that starts the measurement. */
-const START_THRESHOLD_G = 0.02;
+/** Wide enough for a rough idle; the driver has said that the vehicle is parked. */
+const MAX_STANDSTILL_FORCE_CHANGE_G = 0.04;
+/** While waiting for the start, speed is forgotten this fast, so that noise does not add up. */
+const SPEED_MEMORY_S = 0.5;
+/** Reached by 0.014 g that lasts. */
+const START_SPEED_MPS = 0.07;
 /** A jog. The 0.1 m/s that sensor errors add sideways is then 3°. */
 const TARGET_SPEED_MPS = 2;
 /** Sensor errors grow with time, so the start must average 0.05 g. */
 const TIMEOUT_S = 4;
-/** A steady vehicle that gained less than this was only rocked, by a door or a gear change. */
+/** A vehicle that is still this slow after this long was only rocked, by a door or a gear change. */
 const MAX_FALSE_START_SPEED_MPS = 0.15;
+const FALSE_START_CHECK_S = 1.5;
 const MAX_TURN_DEG = 5;
+/** In rad/s, at the target speed. It swings a dashboard 3° away from the direction of travel. */
+const MAX_FINAL_TURN_RATE = toRadians(3.5);
 const MAX_TILT_DEG = 10;
 
 interface Start {
@@ -51,7 +52,7 @@ function getHorizontalLength({ x, y }: Vector): number {
 /** Finds the mount's yaw from the direction in which the vehicle pulls away from a standstill. */
 export class ForwardFinder {
   private readonly sampler: VehicleSampler;
-  private readonly steadiness = new SteadinessDetector();
+  private readonly steadiness = new SteadinessDetector(MAX_STANDSTILL_FORCE_CHANGE_G);
   private start: Start | null = null;
   private progress: ForwardProgress = { status: 'waitingForStandstill' };
 
@@ -78,16 +79,16 @@ export class ForwardFinder {
     if (!this.start) {
       return this.waitForStandstill();
     }
-    const accelerationG = getHorizontalLength(subtract(sample.smoothForce, this.start.gravity));
-    if (this.progress.status === 'ready' && accelerationG < START_THRESHOLD_G) {
-      return this.progress;
+    if (this.progress.status === 'ready') {
+      return this.waitForStart(this.start, sample);
     }
     this.integrateStart(this.start, sample);
-    return this.evaluateStart(this.start);
+    return this.evaluateStart(this.start, sample.smoothRate.z);
   }
 
   private waitForStandstill(): ForwardProgress {
     if (!this.steadiness.isSteady()) {
+      this.start = null;
       return { status: 'waitingForStandstill' };
     }
     this.start = {
@@ -98,6 +99,20 @@ export class ForwardFinder {
       elapsedS: 0,
     };
     return { status: 'ready' };
+  }
+
+  private waitForStart(start: Start, { dtS, smoothForce }: VehicleSample): ForwardProgress {
+    if (this.steadiness.isSteady()) {
+      start.gravity = this.steadiness.meanForce;
+      start.gyroBias = this.steadiness.meanRate;
+    }
+    start.velocityMps = addScaled(
+      scale(start.velocityMps, 1 - getSmoothingGain(SPEED_MEMORY_S, dtS)),
+      subtract(smoothForce, start.gravity),
+      GRAVITY_MPS2 * dtS,
+    );
+    const hasStarted = getHorizontalLength(start.velocityMps) > START_SPEED_MPS;
+    return hasStarted ? { status: 'measuring', fraction: 0 } : { status: 'ready' };
   }
 
   private integrateStart(start: Start, { dtS, smoothForce, smoothRate }: VehicleSample): void {
@@ -112,20 +127,24 @@ export class ForwardFinder {
     start.elapsedS += dtS;
   }
 
-  private evaluateStart({ velocityMps, rotationRad, elapsedS }: Start): ForwardProgress {
-    if (toDegrees(Math.abs(rotationRad.z)) > MAX_TURN_DEG) {
+  private evaluateStart(
+    { velocityMps, rotationRad, elapsedS }: Start,
+    turnRate: number,
+  ): ForwardProgress {
+    const speedMps = getHorizontalLength(velocityMps);
+    const isFastEnough = speedMps >= TARGET_SPEED_MPS;
+    const isEndingInTurn = isFastEnough && Math.abs(turnRate) > MAX_FINAL_TURN_RATE;
+    if (isEndingInTurn || toDegrees(Math.abs(rotationRad.z)) > MAX_TURN_DEG) {
       return { status: 'refused', reason: 'turned' };
     }
     if (toDegrees(getHorizontalLength(rotationRad)) > MAX_TILT_DEG) {
       return { status: 'refused', reason: 'tilted' };
     }
-    const speedMps = getHorizontalLength(velocityMps);
-    if (speedMps >= TARGET_SPEED_MPS) {
+    if (isFastEnough) {
       const directionDeg = toDegrees(Math.atan2(velocityMps.y, velocityMps.x));
       return { status: 'found', mountYawDeg: toDialDeg(directionDeg) };
     }
-    const hasSettledSinceStart = this.steadiness.isSteady() && this.steadiness.durationS < elapsedS;
-    if (hasSettledSinceStart && getLength(velocityMps) < MAX_FALSE_START_SPEED_MPS) {
+    if (elapsedS > FALSE_START_CHECK_S && speedMps < MAX_FALSE_START_SPEED_MPS) {
       return this.waitForStandstill();
     }
     if (elapsedS > TIMEOUT_S) {

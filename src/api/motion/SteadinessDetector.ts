@@ -3,8 +3,6 @@ import { getSmoothingGain } from './filters/smoothing';
 import { getDistance, getLength, interpolate, ZERO_VECTOR } from './vector';
 import type { VehicleSample } from './VehicleSampler';
 
-/** Below 2 Hz an idling car stays within 0.005 g of its mean, and a gentle start leaves this band. */
-const MAX_FORCE_CHANGE_G = 0.02;
 /** In rad/s, below 2 Hz. */
 const MAX_RATE_CHANGE = toRadians(0.8);
 /** A constant rate below this, in rad/s, can be gyroscope drift since calibration. */
@@ -27,10 +25,13 @@ export class SteadinessDetector {
   /** The recent mean distance of the vertical force below 2 Hz from `meanForce.z`. */
   verticalNoiseG = 0;
 
+  /** `maxForceChangeG` is how far the force below 2 Hz may stray from its mean. */
+  constructor(private readonly maxForceChangeG: number) {}
+
   update({ dtS, smoothForce, smoothRate }: VehicleSample): void {
     const isUnchanged =
       dtS > 0 &&
-      getDistance(smoothForce, this.meanForce) < MAX_FORCE_CHANGE_G &&
+      getDistance(smoothForce, this.meanForce) < this.maxForceChangeG &&
       getDistance(smoothRate, this.meanRate) < MAX_RATE_CHANGE;
     if (isUnchanged) {
       const gain = getSmoothingGain(Math.min(this.durationS, MEAN_MEMORY_S), dtS);

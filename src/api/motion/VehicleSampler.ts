@@ -1,5 +1,5 @@
 import type { MotionSample } from '../services';
-import { LowPassFilter } from './filters/LowPassFilter';
+import { VectorLowPassFilter } from './filters/VectorLowPassFilter';
 import { getAcceleration, getRotationRate, isSampleValid } from './sample';
 import type { Mount } from './types';
 import { interpolate, subtract, type Vector } from './vector';
@@ -30,8 +30,8 @@ export interface VehicleSample {
 export class VehicleSampler {
   private readonly frame: VehicleFrame;
   private readonly gyroBias: Vector;
-  private forceLowPass = new LowPassFilter(MOTION_CUTOFF_HZ);
-  private rateLowPass = new LowPassFilter(MOTION_CUTOFF_HZ);
+  private forceLowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
+  private rateLowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
   private previousTimeMs = -Infinity;
   private previousRate: Vector | null = null;
 
@@ -70,8 +70,8 @@ export class VehicleSampler {
 
   /** Makes the next sample the first of a run, whatever its time. */
   restart(): void {
-    this.forceLowPass = new LowPassFilter(MOTION_CUTOFF_HZ);
-    this.rateLowPass = new LowPassFilter(MOTION_CUTOFF_HZ);
+    this.forceLowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
+    this.rateLowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
     this.previousTimeMs = -Infinity;
     this.previousRate = null;
   }

@@ -1,6 +1,6 @@
 import { toRadians } from '../angles';
 import type { MotionSample } from '../services';
-import { LowPassFilter } from './filters/LowPassFilter';
+import { VectorLowPassFilter } from './filters/VectorLowPassFilter';
 import { getAcceleration, getRotationRate } from './sample';
 import {
   calculateDeviation,
@@ -39,7 +39,7 @@ function calculateSmoothDeviation(
   samples: readonly MotionSample[],
   getVector: (sample: MotionSample) => Vector,
 ): number {
-  const lowPass = new LowPassFilter(MOTION_CUTOFF_HZ);
+  const lowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
   const startTimeMs = samples[0]!.t;
   const settledOutputs: Vector[] = [];
   let previousTimeMs = startTimeMs;

@@ -48,7 +48,10 @@ export function getLength(a: Vector): number {
 }
 
 export function getDistance(a: Vector, b: Vector): number {
-  return getLength(subtract(a, b));
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  const z = a.z - b.z;
+  return Math.sqrt(x * x + y * y + z * z);
 }
 
 /** Returns `UNIT_Z` for the zero vector, so that free fall produces no NaN. */
@@ -78,8 +81,7 @@ export function calculateDeviation(vectors: readonly Vector[]): number {
  * The Cayley form needs no trigonometry, keeps the length, and is accurate to second order.
  */
 export function applyAxesRotation(fixed: Vector, rate: Vector, dtS: number): Vector {
-  const halfAngle = scale(rate, dtS / 2);
-  const firstOrder = cross(fixed, halfAngle);
-  const change = add(firstOrder, cross(firstOrder, halfAngle));
-  return addScaled(fixed, change, 2 / (1 + dot(halfAngle, halfAngle)));
+  const firstOrder = cross(fixed, rate);
+  const change = addScaled(firstOrder, cross(firstOrder, rate), dtS / 2);
+  return addScaled(fixed, change, dtS / (1 + (dot(rate, rate) * dtS * dtS) / 4));
 }

@@ -15,8 +15,8 @@ import { ParkingDetector } from './ParkingDetector';
 
 /** α = 0.98 at 50 Hz. */
 const PARKED_TIME_CONSTANT_S = 0.98;
-/** Just long enough to spread the driving filter's 10 Hz corrections over the samples. */
-const MOVING_TIME_CONSTANT_S = 0.15;
+/** Just long enough to spread the driving filter's 5 Hz corrections over the samples. */
+const MOVING_TIME_CONSTANT_S = 0.2;
 
 /** The part of `a` that `b` confirms: the smaller of the two, or 0 if their signs differ. */
 function getCommonPart(a: number, b: number): number {
@@ -47,9 +47,13 @@ export class AttitudeFilter {
 
   update(sample: VehicleSample): void {
     const parkingState = this.parkingDetector.update(sample, this.drivingFilter);
+    const wasParked = this.isParked;
     this.isParked = parkingState !== 'moving';
     if (parkingState === 'parkedElsewhere') {
-      this.restart(this.parkingDetector.getMeanForce());
+      this.drivingFilter.restart(this.parkingDetector.getMeanForce());
+    }
+    if (this.isParked && !wasParked) {
+      this.up = normalize(this.parkingDetector.getMeanForce());
     }
     this.drivingFilter.update(sample, this.isParked);
 

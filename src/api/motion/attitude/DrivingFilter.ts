@@ -9,7 +9,7 @@ import {
 } from '../vector';
 import type { VehicleSample } from '../VehicleSampler';
 import { IntervalAverager, type Interval } from './IntervalAverager';
-import { KalmanState } from './KalmanState';
+import { KalmanState, type Term } from './KalmanState';
 import { ManoeuvreModel } from './ManoeuvreModel';
 import {
   DEPARTURE_DEVIATION,
@@ -34,6 +34,9 @@ const BIAS_INDICES = [BIAS_X, BIAS_Y, BIAS_Z];
 
 /** cos 75°. The state holds only x and y of the up vector, which fails as z approaches 0. */
 const MIN_UP_Z = 0.26;
+
+/** Sideways speed this many standard deviations from the prediction is outside the model. */
+const MAX_SLIP_DEVIATION_COUNT = 4;
 
 /** A higher speed means that the filter has diverged. */
 const MAX_SPEED_MPS = 80;
@@ -145,14 +148,16 @@ export class DrivingFilter {
   private observeNoSlip({ durationS, accelerationG }: Interval, rate: Vector): void {
     const { slipMps, slipMpsPerG } = MEASUREMENT_NOISE;
     const variance = (slipMps ** 2 + (slipMpsPerG * accelerationG.y) ** 2) / durationS;
-    this.state.observe(
-      [
-        [SPEED_Y, 1],
-        [LEVER_ARM, -rate.z],
-      ],
-      0,
-      variance,
-    );
+    const terms: Term[] = [
+      [SPEED_Y, 1],
+      [LEVER_ARM, -rate.z],
+    ];
+    if (this.state.observe(terms, 0, variance) > MAX_SLIP_DEVIATION_COUNT) {
+      // A skid, an impact or a missed rotation says nothing about slow drift.
+      this.state.setMean(BIAS_X, this.gyroBias.x);
+      this.state.setMean(BIAS_Y, this.gyroBias.y);
+      this.state.setMean(BIAS_Z, this.gyroBias.z);
+    }
   }
 
   /** Speed is not set to zero, since a cruise on a very smooth road looks the same. */

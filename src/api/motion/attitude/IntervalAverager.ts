@@ -1,8 +1,8 @@
 import { addScaled, getDistance, scale, subtract, ZERO_VECTOR, type Vector } from '../vector';
 import type { VehicleSample } from '../VehicleSampler';
 
-/** Just under 100 ms, so that five samples at 50 Hz complete an interval despite rounding. */
-const MIN_INTERVAL_S = 0.095;
+/** Just under 200 ms, so that ten samples at 50 Hz complete an interval despite rounding. */
+const MIN_INTERVAL_S = 0.195;
 
 /** The means of a few consecutive samples. */
 export interface Interval {
@@ -15,7 +15,7 @@ export interface Interval {
   vibrationSquareSum: number;
 }
 
-/** Reduces samples to about 10 Hz, which is enough for the Kalman filter and a fifth of the cost. */
+/** Reduces samples to about 5 Hz, which is enough for the Kalman filter and a tenth of the cost. */
 export class IntervalAverager {
   private durationS = 0;
   private accelerationSum = ZERO_VECTOR;

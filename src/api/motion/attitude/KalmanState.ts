@@ -59,8 +59,11 @@ export class KalmanState {
     }
   }
 
-  /** Corrects the state by a measurement: the sum of `terms` is `value`, with `variance`. */
-  observe(terms: readonly Term[], value: number, variance: number): void {
+  /**
+   * Corrects the state by a measurement: the sum of `terms` is `value`, with `variance`. Returns
+   * how far the measurement was from the prediction, in standard deviations.
+   */
+  observe(terms: readonly Term[], value: number, variance: number): number {
     const { size, mean, covariance, crossCovariance } = this;
     let innovation = value;
     crossCovariance.fill(0);
@@ -84,5 +87,6 @@ export class KalmanState {
         covariance[column * size + row] = updated;
       }
     }
+    return Math.abs(innovation) / Math.sqrt(innovationVariance);
   }
 }

@@ -4,6 +4,8 @@ import { getLength, type Vector } from '../vector';
 import type { VehicleSample } from '../VehicleSampler';
 import type { DrivingFilter } from './DrivingFilter';
 
+/** Below 2 Hz an idling car stays within 0.005 g of its mean, and a gentle start leaves this band. */
+const MAX_FORCE_CHANGE_G = 0.02;
 /** Steady force this close to the estimated gravity, plus the estimate's error, is gravity. */
 const AGREEMENT_G = 0.015;
 const AGREEMENT_DEVIATION_COUNT = 2.5;
@@ -11,6 +13,8 @@ const AGREEMENT_DEVIATION_COUNT = 2.5;
 const MAX_CORNERING_G = 0.01;
 /** A change of vertical force counts as evidence when it is this many times its noise. */
 const MIN_SIGNAL_TO_NOISE_RATIO = 2.5;
+/** No real road is steady for this long, so doubtful cases then count as parked. */
+const MAX_UNDECIDED_S = 3.5;
 /** No vehicle holds one acceleration for longer than this, or through a larger change of speed. */
 const MAX_EVEN_ACCELERATION_S = 15;
 const MAX_EVEN_SPEED_CHANGE_MPS = 25;
@@ -20,7 +24,7 @@ export type ParkingState = 'moving' | 'parked' | 'parkedElsewhere';
 
 /** Tells a standstill from even acceleration, which is just as steady. */
 export class ParkingDetector {
-  private readonly steadiness = new SteadinessDetector();
+  private readonly steadiness = new SteadinessDetector(MAX_FORCE_CHANGE_G);
   private isParked = false;
   /** What this accelerometer reads for 1 g; phones are off by up to 2%. */
   private gravityG = 1;
@@ -54,20 +58,26 @@ export class ParkingDetector {
       return 'parkedElsewhere';
     }
     if (accelerationG > AGREEMENT_G + AGREEMENT_DEVIATION_COUNT * filter.getPitchDeviation()) {
-      return this.isTiltLikelierThanAcceleration(up) ? 'parkedElsewhere' : 'moving';
+      // The learned value is wrong if it was learned during even acceleration, so 1 g counts too.
+      const isTilt =
+        this.isTiltLikelierThanAcceleration(up, this.gravityG) ||
+        (durationS > MAX_UNDECIDED_S && this.isTiltLikelierThanAcceleration(up, 1));
+      return isTilt ? 'parkedElsewhere' : 'moving';
     }
     const corneringG = (filter.getSpeedMps() * (meanRate.z - filter.gyroBias.z)) / GRAVITY_MPS2;
     return Math.abs(corneringG) < MAX_CORNERING_G ? 'parked' : 'moving';
   }
 
   /** Tilting keeps the force's length. Accelerating along the ground keeps its z component. */
-  private isTiltLikelierThanAcceleration(up: Vector): boolean {
-    const { meanForce, verticalNoiseG } = this.steadiness;
+  private isTiltLikelierThanAcceleration(up: Vector, gravityG: number): boolean {
+    const { meanForce, verticalNoiseG, durationS } = this.steadiness;
     const lengthG = getLength(meanForce);
-    const acceleratingLengthG = Math.hypot(meanForce.x, meanForce.y, this.gravityG * up.z);
-    return (
-      Math.abs(acceleratingLengthG - this.gravityG) > MIN_SIGNAL_TO_NOISE_RATIO * verticalNoiseG &&
-      Math.abs(lengthG - this.gravityG) < Math.abs(lengthG - acceleratingLengthG)
-    );
+    const acceleratingLengthG = Math.hypot(meanForce.x, meanForce.y, gravityG * up.z);
+    const isDistinguishable =
+      Math.abs(acceleratingLengthG - gravityG) > MIN_SIGNAL_TO_NOISE_RATIO * verticalNoiseG;
+    if (!isDistinguishable) {
+      return durationS > MAX_UNDECIDED_S;
+    }
+    return Math.abs(lengthG - gravityG) < Math.abs(lengthG - acceleratingLengthG);
   }
 }

@@ -1,38 +1,35 @@
-import { addScaled, interpolate, scale, subtract, ZERO_VECTOR, type Vector } from '../vector';
-
 /**
  * A second-order Butterworth low-pass, integrated by the trapezoidal rule so that it is stable and
  * keeps its cutoff for any sequence of time steps. Its delay is 225 ms / `cutoffHz`.
  */
 export class LowPassFilter {
-  private readonly angularFrequency: number;
-  private readonly warmUpS: number;
-  private elapsedS = 0;
+  private readonly halfAngularFrequency: number;
+  private warmUpRemainingS: number;
   private warmUpSampleCount = 0;
-  private previousInput = ZERO_VECTOR;
-  private output = ZERO_VECTOR;
-  /** The output's derivative divided by `angularFrequency`. */
-  private slope = ZERO_VECTOR;
+  private previousInput = 0;
+  private output = 0;
+  /** The output's derivative divided by the angular frequency. */
+  private slope = 0;
 
   constructor(cutoffHz: number) {
-    this.angularFrequency = 2 * Math.PI * cutoffHz;
-    this.warmUpS = 0.5 / cutoffHz;
+    this.halfAngularFrequency = Math.PI * cutoffHz;
+    this.warmUpRemainingS = 0.5 / cutoffHz;
   }
 
-  update(input: Vector, dtS: number): Vector {
-    this.elapsedS += dtS;
-    if (this.elapsedS < this.warmUpS || this.warmUpSampleCount === 0) {
+  /** `dtS` is 0 for the first sample. */
+  update(input: number, dtS: number): number {
+    if (this.warmUpRemainingS > 0) {
       // A running mean forgets the vibration in the first sample sooner than the filter would.
+      this.warmUpRemainingS -= dtS;
       this.warmUpSampleCount += 1;
-      this.output = interpolate(this.output, input, 1 / this.warmUpSampleCount);
+      this.output += (input - this.output) / this.warmUpSampleCount;
     } else {
-      const gain = (this.angularFrequency * dtS) / 2;
-      const divisor = 1 + Math.SQRT2 * gain + gain * gain;
-      const error = subtract(interpolate(this.previousInput, input, 0.5), this.output);
-      // `divisor` times the mean of the slopes before and after this step.
-      const scaledMeanSlope = addScaled(this.slope, error, gain);
-      this.output = addScaled(this.output, scaledMeanSlope, (2 * gain) / divisor);
-      this.slope = subtract(scale(scaledMeanSlope, 2 / divisor), this.slope);
+      const gain = this.halfAngularFrequency * dtS;
+      const error = (this.previousInput + input) / 2 - this.output;
+      // The sum of the slopes before and after this step.
+      const slopeSum = (2 * (this.slope + gain * error)) / (1 + gain * (Math.SQRT2 + gain));
+      this.output += gain * slopeSum;
+      this.slope = slopeSum - this.slope;
     }
     this.previousInput = input;
     return this.output;

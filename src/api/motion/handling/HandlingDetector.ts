@@ -5,15 +5,19 @@ import type { VehicleSample } from '../VehicleSampler';
 import { Displacement } from './Displacement';
 import { MotionHistory, type HistoryEntry } from './MotionHistory';
 import { TremorDetector } from './TremorDetector';
-import { classifyRotation, isAttitudeImpossible } from './vehicleEnvelope';
+import { classifyRotation, isAttitudeImpossible, SWING_WINDOW_MS } from './vehicleEnvelope';
 
 /** In rad/s. A fast movement began when the rate was last below this. */
 const MAX_CALM_RATE = toRadians(10);
 /** A hand pulls at the phone for up to this long before the phone turns. */
 const GRASP_MS = 500;
-/** Tilt within the history that counts as handling when the phone trembles as in a hand. */
+/** About how long `TremorDetector` takes to recognize a hand. */
+const TREMOR_DELAY_MS = 400;
+/** Tilt that counts as handling while the phone trembles as in a hand. */
 const MIN_GENTLE_TILT_DEG = 15;
 const MIN_IMPOSSIBLE_ATTITUDE_MS = 300;
+/** cos 45°. Below it, even a slow roll can be a rollover. */
+const MIN_UPRIGHT_Z = 0.7;
 /** A vehicle that tips past this has rolled over. */
 const MIN_ROLLOVER_DEG = 50;
 /** Longer than a tumbling vehicle stays upright. */
@@ -29,6 +33,8 @@ export class HandlingDetector {
   private displacement: Displacement | null = null;
   private runStartedAt = 0;
   private lastCalmAt = 0;
+  private lastWithoutTremorAt = 0;
+  private lastRotatingAt = -Infinity;
   private lastPossibleAttitudeAt = -Infinity;
   /** Runs down while a vehicle that rolled over is upright again. */
   private rolloverRemainingMs = 0;
@@ -42,6 +48,11 @@ export class HandlingDetector {
     const isInHand = this.tremorDetector.update(sample);
     if (getLength(sample.smoothRate) < MAX_CALM_RATE) {
       this.lastCalmAt = sample.t;
+    } else {
+      this.lastRotatingAt = sample.t;
+    }
+    if (!isInHand) {
+      this.lastWithoutTremorAt = sample.t;
     }
     if (!isAttitudeImpossible(force)) {
       this.lastPossibleAttitudeAt = sample.t;
@@ -66,6 +77,7 @@ export class HandlingDetector {
     this.tremorDetector = new TremorDetector();
     this.runStartedAt = timeMs;
     this.lastCalmAt = timeMs;
+    this.lastRotatingAt = -Infinity;
     this.lastPossibleAttitudeAt = -Infinity;
   }
 
@@ -74,21 +86,26 @@ export class HandlingDetector {
     dtS: number,
     isInHand: boolean,
   ): HistoryEntry | null {
-    const rotationKind = classifyRotation(this.history, latest);
+    const isCalmAndUpright =
+      latest.t - this.lastRotatingAt > SWING_WINDOW_MS && latest.up.z > MIN_UPRIGHT_Z;
+    const rotationKind = isCalmAndUpright ? 'drivable' : classifyRotation(this.history, latest);
     this.trackRollover(latest, dtS, rotationKind === 'tipping');
     const isRolledOver = this.rolloverRemainingMs > 0;
     if (rotationKind === 'tooFast' && !isRolledOver) {
       return this.history.findEntryFrom(this.lastCalmAt - GRASP_MS);
     }
     const impossibleMs = latest.t - Math.max(this.lastPossibleAttitudeAt, this.runStartedAt);
-    const isMisplaced = impossibleMs >= MIN_IMPOSSIBLE_ATTITUDE_MS && !isRolledOver;
-    if (!isMisplaced && !isInHand) {
-      return null;
+    if (impossibleMs >= MIN_IMPOSSIBLE_ATTITUDE_MS && !isRolledOver) {
+      // The way there may have been slow, so all of the history counts.
+      return this.history.findEntryFrom(-Infinity);
     }
-    // A slow movement has no clear start, so all of the history counts.
-    const oldest = this.history.findEntryFrom(-Infinity);
-    const { x, y } = subtract(latest.rotationDeg, oldest.rotationDeg);
-    return isMisplaced || Math.hypot(x, y) > MIN_GENTLE_TILT_DEG ? oldest : null;
+    return isInHand ? this.findGentleMovementStart(latest) : null;
+  }
+
+  private findGentleMovementStart(latest: HistoryEntry): HistoryEntry | null {
+    const start = this.history.findEntryFrom(this.lastWithoutTremorAt - TREMOR_DELAY_MS - GRASP_MS);
+    const { x, y } = subtract(latest.rotationDeg, start.rotationDeg);
+    return Math.hypot(x, y) > MIN_GENTLE_TILT_DEG ? start : null;
   }
 
   /** The tumbling that follows a rollover is the vehicle's, and its peak must stay on record. */

@@ -38,9 +38,15 @@ export class TremorDetector {
     const highPassGain = getSmoothingGain(HIGH_PASS_TIME_CONSTANT_S, dtS);
     const memoryGain = getSmoothingGain(MEMORY_S, dtS);
     const { x, y, z } = this.rateHighPass.update(rate, highPassGain);
-    const absoluteRate = { x: Math.abs(x), y: Math.abs(y), z: Math.abs(z) };
+    // Each discrete stage passes only 1 - gain / 2 of the highest frequency.
+    const correction = 1 / (1 - highPassGain / 2) ** 2;
+    const absoluteRate = {
+      x: Math.abs(x) * correction,
+      y: Math.abs(y) * correction,
+      z: Math.abs(z) * correction,
+    };
     this.tremorRate = interpolate(this.tremorRate, absoluteRate, memoryGain);
-    const vibrationG = getLength(this.forceHighPass.update(force, highPassGain));
+    const vibrationG = getLength(this.forceHighPass.update(force, highPassGain)) * correction;
     this.vibrationG += (vibrationG - this.vibrationG) * memoryGain;
 
     const quietestRate = Math.min(this.tremorRate.x, this.tremorRate.y, this.tremorRate.z);

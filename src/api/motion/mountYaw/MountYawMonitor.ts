@@ -4,11 +4,13 @@ import { toDialDeg } from '../vehicleFrame';
 import type { VehicleSample } from '../VehicleSampler';
 import { TurnDetector, type Turn } from './TurnDetector';
 
+/** Turns last seconds, so 10 Hz is enough. */
+const MIN_STEP_S = 0.095;
 const MAX_DIAL_ERROR_DEG = 35;
 const MIN_TURN_COUNT = 3;
 const MAX_TURN_COUNT = 12;
 /** A few turns can agree by chance, so their scatter is taken to be at least this. */
-const MIN_SCATTER_DEG = 12;
+const MIN_SCATTER_DEG = 15;
 const STANDARD_ERROR_COUNT = 2.5;
 /** The error that must remain after allowing for scatter: more than real drives show by habit. */
 const MIN_CERTAIN_ERROR_DEG = 20;
@@ -28,8 +30,9 @@ function findDialErrorDeg(turns: readonly Turn[]): number | null {
     0,
   );
   const scatterDeg = Math.max(MIN_SCATTER_DEG, Math.sqrt(squareSum / (turns.length - 1)));
-  const certainErrorDeg =
-    Math.abs(errorDeg) - (STANDARD_ERROR_COUNT * scatterDeg) / Math.sqrt(turns.length);
+  // Two turns fewer than there are, since the scatter of a small sample is itself uncertain.
+  const standardErrorDeg = scatterDeg / Math.sqrt(turns.length - 2);
+  const certainErrorDeg = Math.abs(errorDeg) - STANDARD_ERROR_COUNT * standardErrorDeg;
   const hasBothDirections = turns.some(turn => turn.isLeft) && turns.some(turn => !turn.isLeft);
   const minCertainErrorDeg = hasBothDirections
     ? MIN_CERTAIN_ERROR_DEG
@@ -45,11 +48,22 @@ export class MountYawMonitor {
 
   private readonly turnDetector = new TurnDetector();
   private turns: Turn[] = [];
+  private stepS = 0;
 
   constructor(private readonly mountYawDeg: number) {}
 
   update(sample: VehicleSample, isDriving: boolean): void {
-    const turn = this.turnDetector.update(sample, isDriving);
+    if (sample.dtS === 0 || !isDriving) {
+      this.turnDetector.restart(sample.smoothForce);
+      this.stepS = 0;
+      return;
+    }
+    this.stepS += sample.dtS;
+    if (this.stepS < MIN_STEP_S) {
+      return;
+    }
+    const turn = this.turnDetector.update(sample, this.stepS);
+    this.stepS = 0;
     if (turn) {
       this.turns = [...this.turns, turn].slice(-MAX_TURN_COUNT);
       const errorDeg = findDialErrorDeg(this.turns);

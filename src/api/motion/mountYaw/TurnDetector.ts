@@ -40,13 +40,13 @@ export class TurnDetector {
   private angleRad = 0;
   private impulse = ZERO_VECTOR;
 
-  /** Returns the turn that ended before `sample`, or null. */
-  update({ dtS, smoothForce, smoothRate }: VehicleSample, isDriving: boolean): Turn | null {
-    if (dtS === 0 || !isDriving) {
-      this.gravity = smoothForce;
-      this.clearTurn();
-      return null;
-    }
+  restart(gravity: Vector): void {
+    this.gravity = gravity;
+    this.clearTurn();
+  }
+
+  /** Advances by `dtS`. Returns the turn that ended before this step, or null. */
+  update({ smoothForce, smoothRate }: VehicleSample, dtS: number): Turn | null {
     const isTurning = Math.abs(smoothRate.z) > MIN_TURN_RATE;
     const hasReversed = smoothRate.z * this.angleRad < 0;
     const hasEnded = !isTurning || hasReversed || this.durationS > MAX_TURN_DURATION_S;

@@ -215,14 +215,15 @@ export class DriveSession {
   }
 
   private saveProgress(): void {
-    const drive = this.processor.buildDrive('active');
-    if (drive.durationMs > 0) {
-      this.save(drive);
-    }
+    this.save(this.processor.buildDrive('active'));
   }
 
   /** Never rejects: a failure sets `isSaveFailing`, and the drive goes on. */
   private async save(drive: Drive): Promise<void> {
+    if (drive.durationMs === 0) {
+      // The sensors never ran, so there is no drive to keep.
+      return;
+    }
     let isSaveFailing = false;
     this.pendingSaveCount += 1;
     try {

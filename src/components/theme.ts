@@ -5,7 +5,7 @@ const NIGHT_COLORS = {
   background: '#0C0F11',
   cardBackground: '#171C20',
   controlBackground: '#232A2F',
-  selectedBackground: '#13303F',
+  selectedBackground: '#112B39',
   border: '#323B42',
   scrim: '#000000A6',
   text: '#F4F1E8',

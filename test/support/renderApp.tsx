@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { UPRIGHT_MOUNT, getLevelCalibration } from '../../dev/simulator/mount';
 import { VehicleSimulator, type VehicleInput } from '../../dev/simulator/VehicleSimulator';
@@ -148,4 +148,16 @@ export async function startDrive(
 export async function openVehicle(name: string = TEST_VEHICLE.name) {
   fireEvent.press(screen.getByText(name));
   await advanceTime();
+}
+
+/** A swipe back on iOS, which react-native-screens cancels and reports, or Android's back button. */
+export async function goBackNatively() {
+  await act(async () => {
+    if (Platform.OS === 'android') {
+      DeviceEventEmitter.emit('hardwareBackPress', {});
+    } else {
+      const screens = screen.UNSAFE_root.findAll(node => node.props.onNativeDismissCancelled);
+      screens.at(-1).props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
+    }
+  });
 }

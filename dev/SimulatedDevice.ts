@@ -24,7 +24,7 @@ export class SimulatedDevice {
   private constructor(
     readonly store: DeviceStore,
     readonly services: Services,
-    private readonly renderApp: AppRenderer,
+    readonly renderApp: AppRenderer,
   ) {}
 
   static async create(renderApp: AppRenderer): Promise<SimulatedDevice> {

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { launchPreview } from './browser/launchPreview';
 import { PhoneDriver } from './screenshots/PhoneDriver';
+import { publishScreenshots } from './screenshots/publishScreenshots';
 import { SCENARIOS } from './screenshots/scenarios';
 import { VARIANTS, type VariantName } from './screenshots/variants';
 
@@ -32,6 +33,9 @@ async function captureScreenshots(): Promise<void> {
     }
   } finally {
     await preview.close();
+  }
+  if (!values.scenario && !values.variant) {
+    await publishScreenshots(OUTPUT_DIRECTORY);
   }
 }
 

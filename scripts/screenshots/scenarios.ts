@@ -73,7 +73,10 @@ async function captureEditor(phone: PhoneDriver): Promise<void> {
   await phone.fill('Search vehicles', '4 runner', 'searchbox');
   await phone.press(/^Toyota 4Runner 2022/);
   await phone.fill('Roof load', '85');
-  await phone.fill('Track width', '1600');
+  await phone.capture('editor-roof-load');
+  await phone.fill('Name', 'Weekend rig');
+  await phone.page.getByRole('textbox', { name: 'Name' }).blur();
+  await phone.page.waitForTimeout(600);
   await phone.capture('editor');
   await phone.press(/^Tyres: /);
   await phone.capture('editor-tyres');

@@ -11,7 +11,8 @@ export type RouteParams = {
   Disclaimer: { vehicleId: string };
   Calibration: { vehicleId: string; mode: CalibrationMode };
   MountCheck: { vehicleId: string };
-  Live: { vehicleId: string };
+  /** `mountCheckedAt` is set when Mount check is confirmed, which clears "Phone moved". */
+  Live: { vehicleId: string; mountCheckedAt?: number };
   DriveSummary: { driveId: string };
   DriveHistory: { vehicleId: string };
   Gallery: undefined;

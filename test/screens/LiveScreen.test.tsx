@@ -204,6 +204,20 @@ describe('the mount', () => {
     expect((await readStoredState(services)).drives).toHaveLength(1);
   });
 
+  test.each([
+    ['Done', 'clears', false],
+    ['Back', 'keeps', true],
+  ])('%s in Mount check %s "Phone moved"', async (buttonName, _verb, isMoved) => {
+    const { simulate } = await startDrive();
+    const droppedMount = (elapsedMs: number) => ({ phonePitchDeg: -Math.min(30, elapsedMs / 5) });
+    await simulate(3000);
+    await simulate(2000, droppedMount);
+    await press(/^Check mount/);
+    await press(buttonName);
+    await simulate(2000, droppedMount(Infinity));
+    expect(screen.queryByText('Phone moved') !== null).toBe(isMoved);
+  });
+
   test('a dial that is 60° off is offered a fix that sets it', async () => {
     const { services, simulate } = await startDrive();
     const mount = { ...UPRIGHT_MOUNT, yawDeg: 60 };

@@ -86,7 +86,7 @@ function RunningDrive({ navigation, session, vehicle }: RunningDriveProps): Reac
 
 export function LiveScreen({ navigation, route }: ScreenProps<'Live'>): ReactElement | null {
   const vehicle = useVehicle(route.params.vehicleId);
-  const session = useDriveSession(vehicle);
+  const session = useDriveSession(vehicle, route.params.mountCheckedAt);
   useKeepAwake();
   return session && <RunningDrive navigation={navigation} session={session} vehicle={vehicle} />;
 }

@@ -7,7 +7,10 @@ import { getMount } from '../shared/getMount';
 import { useSensorOwnership } from '../shared/useSensorOwnership';
 
 /** Runs one drive for as long as the screen is mounted. Null during the first render. */
-export function useDriveSession(vehicle: Vehicle): DriveSession | null {
+export function useDriveSession(
+  vehicle: Vehicle,
+  mountCheckedAt: number | undefined,
+): DriveSession | null {
   const { motionSource, alertPlayer } = useServices();
   const store = useAppStore();
   const ownsSensors = useSensorOwnership();
@@ -36,7 +39,7 @@ export function useDriveSession(vehicle: Vehicle): DriveSession | null {
 
   // Each save copies the calibration object, so capturedAt identifies a calibration.
   const applyMount = useEffectEvent(() => session?.setMount({ calibration, mountYawDeg }));
-  useEffect(() => applyMount(), [calibration.capturedAt, mountYawDeg]);
+  useEffect(() => applyMount(), [calibration.capturedAt, mountYawDeg, mountCheckedAt]);
 
   useEffect(() => {
     if (session === null || !ownsSensors) {

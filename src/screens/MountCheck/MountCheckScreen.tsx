@@ -51,8 +51,12 @@ export function MountCheckScreen({ navigation, route }: ScreenProps<'MountCheck'
     if (unsavedYawDeg !== null) {
       await saveYaw(unsavedYawDeg);
     }
-    // During a drive this returns to the Live screen below; otherwise it replaces this screen.
-    navigation.popTo(disclaimerAccepted ? 'Live' : 'Disclaimer', { vehicleId });
+    if (disclaimerAccepted) {
+      // During a drive this returns to the Live screen below; otherwise it replaces this screen.
+      navigation.popTo('Live', { vehicleId, mountCheckedAt: Date.now() });
+    } else {
+      navigation.replace('Disclaimer', { vehicleId });
+    }
   }
 
   const { addSample, ...level } = useMountAttitude({ calibration, mountYawDeg: yawDeg });

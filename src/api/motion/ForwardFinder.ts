@@ -28,7 +28,7 @@ const START_SPEED_MPS = 0.07;
 const TARGET_SPEED_MPS = 2;
 /** Sensor errors grow with time, so the start must average 0.05 g. */
 const TIMEOUT_S = 4;
-/** A vehicle that is still this slow after this long was only rocked, by a door or a gear change. */
+/** A vehicle still this slow after this long was only rocked, by a door or a gear change. */
 const MAX_FALSE_START_SPEED_MPS = 0.15;
 const FALSE_START_CHECK_S = 1.5;
 const MAX_TURN_DEG = 5;

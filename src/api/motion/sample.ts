@@ -1,7 +1,7 @@
 import type { MotionSample } from '../services';
 import type { Vector } from './vector';
 
-/** Far beyond any phone sensor's range, in g and in rad/s; a larger value would overflow filters. */
+/** Far beyond any phone sensor's range, in g and in rad/s. A larger value is corrupt. */
 const MAX_SENSOR_VALUE = 1000;
 
 /** False when a field is NaN, infinite or no possible sensor value. */

@@ -81,7 +81,16 @@ export function calculateDeviation(vectors: readonly Vector[]): number {
  * The Cayley form needs no trigonometry, keeps the length, and is accurate to second order.
  */
 export function applyAxesRotation(fixed: Vector, rate: Vector, dtS: number): Vector {
-  const firstOrder = cross(fixed, rate);
-  const change = addScaled(firstOrder, cross(firstOrder, rate), dtS / 2);
-  return addScaled(fixed, change, dtS / (1 + (dot(rate, rate) * dtS * dtS) / 4));
+  // Written out, since it runs several times a sample: first = fixed × rate, then first × rate.
+  const { x, y, z } = rate;
+  const firstX = fixed.y * z - fixed.z * y;
+  const firstY = fixed.z * x - fixed.x * z;
+  const firstZ = fixed.x * y - fixed.y * x;
+  const halfStepS = dtS / 2;
+  const factor = dtS / (1 + (x * x + y * y + z * z) * halfStepS * halfStepS);
+  return {
+    x: fixed.x + factor * (firstX + halfStepS * (firstY * z - firstZ * y)),
+    y: fixed.y + factor * (firstY + halfStepS * (firstZ * x - firstX * z)),
+    z: fixed.z + factor * (firstZ + halfStepS * (firstX * y - firstY * x)),
+  };
 }

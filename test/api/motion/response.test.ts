@@ -52,6 +52,14 @@ test.each([0, 0.05, 0.14, 0.41, 0.8])(
   },
 );
 
+test('a drive that starts in a 0.42 g turn reads true while its attitude is still wrong', () => {
+  const trace = estimateDrive({ durationS: 8, getInput: () => ({ lateralG: 0.42 }) }).slice(25);
+
+  const errors = trace.map(({ estimate }) => Math.abs(estimate.fy / estimate.fz - 0.42));
+  expect(trace[0]!.estimate.rollDeg).toBeGreaterThan(15);
+  expect(Math.max(...errors)).toBeLessThan(0.005);
+});
+
 test('a steady reading is exact in spite of a gyroscope that is 3°/s off', () => {
   const estimate = feedConstant(new MotionEstimator(FLAT), 0, 60_000, { ax: -0.3, gy: 0.05 }).at(
     -1,

@@ -1,3 +1,4 @@
+import { toRadians } from '../../angles';
 import { clamp } from '../../clamp';
 import { getSmoothingGain } from '../filters/smoothing';
 import {
@@ -17,6 +18,9 @@ import { ParkingDetector } from './ParkingDetector';
 const PARKED_TIME_CONSTANT_S = 0.98;
 /** Just long enough to spread the driving filter's 5 Hz corrections over the samples. */
 const MOVING_TIME_CONSTANT_S = 0.2;
+
+/** In rad. */
+const MAX_KNOWN_DEVIATION = toRadians(0.8);
 
 /** The part of `a` that `b` confirms: the smaller of the two, or 0 if their signs differ. */
 function getCommonPart(a: number, b: number): number {
@@ -65,9 +69,13 @@ export class AttitudeFilter {
     this.up = normalize(
       interpolate(rotatedUp, gravity, getSmoothingGain(timeConstantS, sample.dtS)),
     );
+
+    // Yaw moves an error of `up` as it moves a real slope, so it counts only if `up` is known.
+    const isAttitudeKnown = this.drivingFilter.getPitchDeviation() < MAX_KNOWN_DEVIATION;
+    const excludedYawRad = isAttitudeKnown ? 0 : rate.z * sample.dtS;
     this.gravityChange = {
-      x: getCommonPart(rotatedUp.x - up.x, this.up.x - up.x),
-      y: getCommonPart(rotatedUp.y - up.y, this.up.y - up.y),
+      x: getCommonPart(rotatedUp.x - up.x - up.y * excludedYawRad, this.up.x - up.x),
+      y: getCommonPart(rotatedUp.y - up.y + up.x * excludedYawRad, this.up.y - up.y),
       z: getCommonPart(rotatedUp.z - up.z, this.up.z - up.z),
     };
   }

@@ -30,7 +30,7 @@ export class ManoeuvreModel {
       getSmoothingGain(ACCELERATION_MEMORY_S, dtS);
   }
 
-  /** In g²·s. Apparent acceleration within `pitchVariance` may be pitch error and is not counted. */
+  /** In g²·s. Apparent acceleration within `pitchVariance` counts as pitch error instead. */
   getAccelerationNoisePower(pitchVariance: number): number {
     const { roadAccelerationG, crawlAccelerationG, manoeuvreShare } = MEASUREMENT_NOISE;
     const roadShare = 1 / (1 + this.meanSquareTiltRate / CRAWL_TILT_RATE ** 2);

@@ -4,7 +4,7 @@ import { getLength, type Vector } from '../vector';
 import type { VehicleSample } from '../VehicleSampler';
 import type { DrivingFilter } from './DrivingFilter';
 
-/** Below 2 Hz an idling car stays within 0.005 g of its mean, and a gentle start leaves this band. */
+/** Below 2 Hz an idling car deviates by 0.0015 g, and a gentle start leaves this band. */
 const MAX_FORCE_CHANGE_G = 0.02;
 /** Steady force this close to the estimated gravity, plus the estimate's error, is gravity. */
 const AGREEMENT_G = 0.015;

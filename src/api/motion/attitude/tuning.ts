@@ -2,7 +2,7 @@ import { toRadians } from '../../angles';
 
 /**
  * Noise levels of `DrivingFilter`, fitted to real and simulated drives together (docs/method.md).
- * `PROCESS_NOISE` is per √s and `MEASUREMENT_NOISE` times √s, so neither depends on the sample rate.
+ * `PROCESS_NOISE` is per √s and `MEASUREMENT_NOISE` times √s, so no sample rate is assumed.
  */
 
 /** Standard deviations of the state when a run starts. */

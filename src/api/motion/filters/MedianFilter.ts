@@ -1,30 +1,36 @@
 /** The median of the values of the latest `windowMs`. It starts empty, not filled with zeros. */
 export class MedianFilter {
-  private readonly entries: { timeMs: number; value: number }[] = [];
+  private readonly timesMs: number[] = [];
+  private readonly values: number[] = [];
   private readonly sortedValues: number[] = [];
 
   constructor(private readonly windowMs: number) {}
 
   /** `value` must be finite, and `timeMs` must increase from call to call. */
   update(value: number, timeMs: number): number {
-    const { entries, sortedValues } = this;
-    while (entries[0] && timeMs - entries[0].timeMs >= this.windowMs) {
-      sortedValues.splice(sortedValues.indexOf(entries[0].value), 1);
-      entries.shift();
-    }
-    entries.push({ timeMs, value });
+    const { timesMs, values, sortedValues } = this;
+    timesMs.push(timeMs);
+    values.push(value);
     sortedValues.splice(this.findInsertionIndex(value), 0, value);
+    while (timeMs - timesMs[0]! >= this.windowMs) {
+      timesMs.shift();
+      sortedValues.splice(sortedValues.indexOf(values.shift()!), 1);
+    }
 
-    const middleIndex = (sortedValues.length - 1) / 2;
-    return (sortedValues[Math.floor(middleIndex)]! + sortedValues[Math.ceil(middleIndex)]!) / 2;
+    const count = sortedValues.length;
+    return count % 2 === 1
+      ? sortedValues[(count - 1) / 2]!
+      : (sortedValues[count / 2 - 1]! + sortedValues[count / 2]!) / 2;
   }
 
   private findInsertionIndex(value: number): number {
+    const { sortedValues } = this;
     let lowIndex = 0;
-    let highIndex = this.sortedValues.length;
+    let highIndex = sortedValues.length;
     while (lowIndex < highIndex) {
-      const index = Math.floor((lowIndex + highIndex) / 2);
-      if (this.sortedValues[index]! < value) {
+      // eslint-disable-next-line no-bitwise -- without a JIT, Math.floor is a costly call
+      const index = (lowIndex + highIndex) >> 1;
+      if (sortedValues[index]! < value) {
         lowIndex = index + 1;
       } else {
         highIndex = index;

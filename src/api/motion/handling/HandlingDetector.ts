@@ -9,6 +9,8 @@ import { classifyRotation, isAttitudeImpossible, SWING_WINDOW_MS } from './vehic
 
 /** In rad/s. A fast movement began when the rate was last below this. */
 const MAX_CALM_RATE = toRadians(10);
+/** In rad/s. Half the lowest rate that `classifyRotation` rejects; below it, that is not run. */
+const MIN_FAST_RATE = toRadians(25);
 /** A hand pulls at the phone for up to this long before the phone turns. */
 const GRASP_MS = 500;
 /** About how long `TremorDetector` takes to recognize a hand. */
@@ -34,7 +36,7 @@ export class HandlingDetector {
   private runStartedAt = 0;
   private lastCalmAt = 0;
   private lastWithoutTremorAt = 0;
-  private lastRotatingAt = -Infinity;
+  private lastFastAt = -Infinity;
   private lastPossibleAttitudeAt = -Infinity;
   /** Runs down while a vehicle that rolled over is upright again. */
   private rolloverRemainingMs = 0;
@@ -46,10 +48,11 @@ export class HandlingDetector {
     }
     const latest = this.history.addSample(sample, force, up);
     const isInHand = this.tremorDetector.update(sample);
-    if (getLength(sample.smoothRate) < MAX_CALM_RATE) {
+    const rate = getLength(sample.smoothRate);
+    if (rate < MAX_CALM_RATE) {
       this.lastCalmAt = sample.t;
-    } else {
-      this.lastRotatingAt = sample.t;
+    } else if (rate > MIN_FAST_RATE) {
+      this.lastFastAt = sample.t;
     }
     if (!isInHand) {
       this.lastWithoutTremorAt = sample.t;
@@ -77,7 +80,7 @@ export class HandlingDetector {
     this.tremorDetector = new TremorDetector();
     this.runStartedAt = timeMs;
     this.lastCalmAt = timeMs;
-    this.lastRotatingAt = -Infinity;
+    this.lastFastAt = -Infinity;
     this.lastPossibleAttitudeAt = -Infinity;
   }
 
@@ -86,9 +89,9 @@ export class HandlingDetector {
     dtS: number,
     isInHand: boolean,
   ): HistoryEntry | null {
-    const isCalmAndUpright =
-      latest.t - this.lastRotatingAt > SWING_WINDOW_MS && latest.up.z > MIN_UPRIGHT_Z;
-    const rotationKind = isCalmAndUpright ? 'drivable' : classifyRotation(this.history, latest);
+    const isSlowAndUpright =
+      latest.t - this.lastFastAt > SWING_WINDOW_MS && latest.up.z > MIN_UPRIGHT_Z;
+    const rotationKind = isSlowAndUpright ? 'drivable' : classifyRotation(this.history, latest);
     this.trackRollover(latest, dtS, rotationKind === 'tipping');
     const isRolledOver = this.rolloverRemainingMs > 0;
     if (rotationKind === 'tooFast' && !isRolledOver) {

@@ -16,6 +16,10 @@ const SWING_YAW_DEG_PER_G = 75;
 /** The share of those limits that applies in half the window: 23° of roll in 250 ms. */
 const MAX_HALF_SWING_SHARE = 0.6;
 
+/** Only a vehicle that is already tipping rolls this far this soon. */
+const LONG_ROLL_WINDOW_MS = 1000;
+const MAX_LONG_ROLL_DEG = 50;
+
 /** Lateral over vertical force from which a roll toward the loaded side can be a rollover. */
 const MIN_TIPPING_FORCE_RATIO = 0.4;
 const MIN_TIPPING_ROLL_DEG = 1;
@@ -64,7 +68,12 @@ export function classifyRotation(history: MotionHistory, latest: HistoryEntry): 
     latest,
   );
   const joltDeg = getRotationDeg(history.findEntryFrom(latest.t - JOLT_WINDOW_MS), latest);
+  const longRollDeg = getRotationDeg(
+    history.findEntryFrom(latest.t - LONG_ROLL_WINDOW_MS),
+    latest,
+  ).x;
   const isTooFast =
+    Math.abs(longRollDeg) > MAX_LONG_ROLL_DEG ||
     getSwingShare(swingStart, swingDeg) > 1 ||
     getSwingShare(swingStart, halfSwingDeg) > MAX_HALF_SWING_SHARE ||
     getLength(joltDeg) > MAX_JOLT_DEG;

@@ -18,7 +18,7 @@ const MIN_TURN_RATE = toRadians(4);
 const MIN_TURN_ANGLE_RAD = toRadians(20);
 /** A longer turn counts as several, so that a roundabout is not one piece of evidence. */
 const MAX_TURN_DURATION_S = 10;
-/** Below these, slope and changes of speed outweigh cornering force. They also exclude reversing. */
+/** Below these, slope and changes of speed outweigh cornering force. Reversing is slower too. */
 const MIN_TURN_FORCE_G = 0.08;
 const MIN_TURN_SPEED_MPS = 3;
 /** Between turns, gravity follows the force this slowly, so that braking for one barely shows. */

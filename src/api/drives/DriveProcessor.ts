@@ -3,15 +3,16 @@ import type { SurfaceCondition } from '../limits/surfaces';
 import { MotionEstimator } from '../motion/MotionEstimator';
 import { isSampleValid } from '../motion/sample';
 import type { Mount } from '../motion/types';
-import type { MotionSample } from '../services';
+import type { AlertCue, MotionSample } from '../services';
 import type { Vehicle } from '../vehicles/vehicleSchema';
 import { DriveClock, STALL_TIMEOUT_MS } from './DriveClock';
 import { DriveRecorder } from './DriveRecorder';
 import { vehicleSnapshotSchema, type Drive, type SurfaceLogEntry } from './driveSchema';
 import type { NoReadingCause, Reading } from './reading';
 import { ReadingTracker } from './ReadingTracker';
+import { isPulseActive } from './vibrationPulses';
 
-/** A restarted force filter passes its first samples through, bumps included. They set no peak. */
+/** A restarted force filter passes its first samples through, bumps included. */
 const FILTER_WARM_UP_MS = 500;
 
 export interface DriveProcessorOptions {
@@ -37,6 +38,9 @@ export class DriveProcessor {
   private reading: Reading;
   /** Drive time of the first sample since the estimator was created or restarted. */
   private filterStartMs: number | null = null;
+  private lastSampleTime = 0;
+  /** The latest vibration, with the sample time at which it was requested. */
+  private vibration: { cue: AlertCue; t: number } | null = null;
 
   constructor({ driveId, vehicle, condition, startedAt }: DriveProcessorOptions) {
     const { calibration, mountYawDeg } = vehicle;
@@ -69,10 +73,14 @@ export class DriveProcessor {
       }
       this.restartEstimator();
     }
-    const estimate = this.estimator.addSample(sample);
+    const { vibration } = this;
+    const isMotorRunning =
+      vibration !== null && isPulseActive(vibration.cue, sample.t - vibration.t);
+    const estimate = this.estimator.addSample(sample, isMotorRunning);
     if (estimate === null) {
       return false;
     }
+    this.lastSampleTime = sample.t;
     this.clock.advanceToSample(sample.t);
     const elapsedMs = this.clock.getElapsedMs();
     this.filterStartMs ??= elapsedMs;
@@ -120,6 +128,19 @@ export class DriveProcessor {
     this.filterStartMs = null;
   }
 
+  /** The phone is about to vibrate for `cue`. */
+  expectVibration(cue: AlertCue): void {
+    this.vibration = { cue, t: this.lastSampleTime };
+  }
+
+  /** Until then, readings set no peak and raise no alert. */
+  isFilterWarm(): boolean {
+    return (
+      this.filterStartMs !== null &&
+      this.clock.getElapsedMs() - this.filterStartMs >= FILTER_WARM_UP_MS
+    );
+  }
+
   getReading(): Reading {
     return this.reading;
   }
@@ -152,8 +173,8 @@ export class DriveProcessor {
   private updateReading(): void {
     this.reading = this.tracker.getReading(this.clock.getElapsedMs());
     const { t, status, values } = this.reading;
-    const isWarm = this.filterStartMs !== null && t - this.filterStartMs >= FILTER_WARM_UP_MS;
-    if (status === 'valid' && values !== null && isWarm) {
+
+    if (status === 'valid' && values !== null && this.isFilterWarm()) {
       const at = this.clock.getTimestamp();
       this.recorder.addPoint({ at, elapsedMs: t, values, condition: this.condition });
     }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { SurfaceCondition } from '../limits/surfaces';
 import { SAMPLE_RATE_HZ, type Mount } from '../motion/types';
-import type { MotionSample, MotionSource } from '../services';
+import type { AlertCue, MotionSample, MotionSource } from '../services';
 import type { Vehicle } from '../vehicles/vehicleSchema';
 import { DigitStabilizer } from './DigitStabilizer';
 import { DriveProcessor } from './DriveProcessor';
@@ -78,6 +78,16 @@ export class DriveSession {
 
   getReading(): Reading {
     return this.processor.getReading();
+  }
+
+  /** False for the first moments after the sensors start, when a bump can pass for a lean. */
+  isFilterWarm(): boolean {
+    return this.processor.isFilterWarm();
+  }
+
+  /** Keeps the vibration of `cue`, which starts now, out of the readings. */
+  expectVibration(cue: AlertCue): void {
+    this.processor.expectVibration(cue);
   }
 
   start(): void {

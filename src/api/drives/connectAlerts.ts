@@ -14,7 +14,7 @@ export function connectAlerts(
 
   function selectCue({ t, values }: Reading): AlertCue | null {
     if (values !== null) {
-      return rules.evaluateUsage(values, t);
+      return session.isFilterWarm() ? rules.evaluateUsage(values, t) : null;
     }
     const { status } = session.display.getState();
     const isLost = status === 'noReading' || status === 'phoneMoved' || status === 'unavailable';
@@ -31,6 +31,7 @@ export function connectAlerts(
       alertPlayer.playTone(cue);
     }
     if (vibrationEnabled) {
+      session.expectVibration(cue);
       alertPlayer.vibrate(cue);
     }
   });

@@ -20,9 +20,12 @@ export class MotionEstimator {
     this.mountYawMonitor = new MountYawMonitor(mount.mountYawDeg);
   }
 
-  /** Returns null for a dropped sample: one that is not finite, or whose time does not advance. */
-  addSample(motionSample: MotionSample): MotionEstimate | null {
-    const sample = this.sampler.convertSample(motionSample);
+  /**
+   * Returns null for a dropped sample: one that is not finite, or whose time does not advance.
+   * `isMotorRunning` marks a sample that the phone's own vibration may have disturbed.
+   */
+  addSample(motionSample: MotionSample, isMotorRunning = false): MotionEstimate | null {
+    const sample = this.sampler.convertSample(motionSample, isMotorRunning);
     if (!sample) {
       return null;
     }

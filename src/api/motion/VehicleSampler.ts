@@ -1,4 +1,5 @@
 import type { MotionSample } from '../services';
+import { MotorRejector } from './filters/MotorRejector';
 import { VectorLowPassFilter } from './filters/VectorLowPassFilter';
 import { getAcceleration, getRotationRate, isSampleValid } from './sample';
 import type { Mount } from './types';
@@ -30,6 +31,7 @@ export interface VehicleSample {
 export class VehicleSampler {
   private readonly frame: VehicleFrame;
   private readonly gyroBias: Vector;
+  private motorRejector = new MotorRejector();
   private forceLowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
   private rateLowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
   private previousTimeMs = -Infinity;
@@ -41,7 +43,7 @@ export class VehicleSampler {
   }
 
   /** Returns null for an invalid, repeated or late sample. A gap or a clock reset starts a run. */
-  convertSample(sample: MotionSample): VehicleSample | null {
+  convertSample(sample: MotionSample, isMotorRunning = false): VehicleSample | null {
     if (!isSampleValid(sample)) {
       return null;
     }
@@ -53,9 +55,10 @@ export class VehicleSampler {
     }
 
     const dtS = this.previousRate ? stepMs / 1000 : 0;
-    const force = toVehicleAxes(this.frame, getAcceleration(sample));
+    const rawForce = toVehicleAxes(this.frame, getAcceleration(sample));
     const rate = toVehicleAxes(this.frame, subtract(getRotationRate(sample), this.gyroBias));
     const meanRate = interpolate(this.previousRate ?? rate, rate, 0.5);
+    const force = this.motorRejector.update(rawForce, meanRate, dtS, isMotorRunning);
     this.previousTimeMs = sample.t;
     this.previousRate = rate;
     return {
@@ -70,6 +73,7 @@ export class VehicleSampler {
 
   /** Makes the next sample the first of a run, whatever its time. */
   restart(): void {
+    this.motorRejector = new MotorRejector();
     this.forceLowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
     this.rateLowPass = new VectorLowPassFilter(MOTION_CUTOFF_HZ);
     this.previousTimeMs = -Infinity;

@@ -58,6 +58,43 @@ test('a phone that is picked up gives the lost cue once', async () => {
   expect(playTone.mock.calls).toEqual([['readingLost']]);
 });
 
+describe('a drive that resumes with the phone in a hand', () => {
+  const IN_HAND = { phonePitchDeg: 45, tremorDegPerS: 8 };
+
+  async function resumeInHand(parked = {}) {
+    const harness = new DriveHarness();
+    const playTone = jest.fn();
+    connectAlerts(harness.session, { playTone, vibrate: () => {} }, () => DEFAULT_SETTINGS);
+    await harness.drive(3000, parked);
+    harness.session.pause();
+    await harness.withholdSamples(2000, { ...parked, ...IN_HAND });
+    harness.session.resume();
+    await harness.drive(4000, { ...parked, ...IN_HAND });
+    return { harness, playTone };
+  }
+
+  test('records no peak', async () => {
+    const { harness } = await resumeInHand();
+    expect((await harness.session.end()).peakGripPct).toBeLessThan(5);
+  });
+
+  test('raises no limit alert', async () => {
+    const { playTone } = await resumeInHand();
+    expect(playTone.mock.calls).toEqual([['readingLost']]);
+  });
+
+  test.each([0, 22])('reads again once the phone is mounted, on a slope of %d°', async rollDeg => {
+    const { harness } = await resumeInHand({ rollDeg });
+    await harness.drive(1000, elapsedMs => ({
+      ...IN_HAND,
+      rollDeg,
+      phonePitchDeg: 45 * (1 - elapsedMs / 1000),
+    }));
+    await harness.drive(4000, { rollDeg });
+    expect(harness.display).toMatchObject({ status: 'valid', rollDeg });
+  });
+});
+
 test('a real lean of 28° in 0.8 s is a moment', async () => {
   const harness = new DriveHarness();
   await harness.drive(3000);

@@ -4,7 +4,7 @@ import { getSmoothingGain } from './smoothing';
 /** A sudden change of force up to this size passes untouched. */
 const MIN_LIMIT_G = 0.5;
 /** A sine peaks at 1.57 times its mean absolute value, so steady vibration passes untouched. */
-const LIMIT_PER_MEAN_DEVIATION = 1.7;
+export const LIMIT_PER_MEAN_DEVIATION = 1.7;
 /** Short enough that a real step of any size passes after a few samples. */
 const MEMORY_S = 0.2;
 

@@ -24,7 +24,7 @@ const MAX_TILT_ERROR_DEG = 7;
 /** Parked, a match this close counts at any time, for a phone that was put back very slowly. */
 const MAX_PARKED_TILT_ERROR_DEG = 3;
 const MAX_HEADING_ERROR_DEG = 25;
-const MAX_LEVEL_TILT_DEG = 15;
+const MAX_ARRIVAL_ERROR_DEG = 15;
 
 /** Follows a phone that has left its position, until it is back. */
 export class Displacement {
@@ -38,7 +38,12 @@ export class Displacement {
   private headingChangeDeg: number;
   private restS = 0;
 
-  constructor(start: HistoryEntry, latest: HistoryEntry) {
+  /** `upBeforeRun` is the attitude at which the vehicle was parked before the sensors last started. */
+  constructor(
+    start: HistoryEntry,
+    latest: HistoryEntry,
+    private readonly upBeforeRun: Vector,
+  ) {
     const rotationDeg = subtract(latest.smoothRotationDeg, start.smoothRotationDeg);
     this.startedAt = start.t;
     this.originalUp = start.up;
@@ -73,7 +78,10 @@ export class Displacement {
     const isRotationUndone =
       this.phoneRotationDeg !== null && getLength(this.phoneRotationDeg) < MAX_NET_ROTATION_DEG;
     return (
-      isRotationUndone || this.isTiltRestored(force, MAX_TILT_ERROR_DEG) || this.isNewlyLevel(force)
+      isRotationUndone ||
+      this.isTiltRestored(force, MAX_TILT_ERROR_DEG) ||
+      this.hasArrivedAt(UNIT_Z, force) ||
+      this.hasArrivedAt(this.upBeforeRun, force)
     );
   }
 
@@ -88,12 +96,12 @@ export class Displacement {
     );
   }
 
-  /** The drive began with the phone in a hand or on a seat, and it has now been mounted. */
-  private isNewlyLevel(force: Vector): boolean {
-    const originalTiltDeg = getAngleBetweenDeg(this.originalUp, UNIT_Z);
+  /** The run began with the phone in a hand or on a seat, and it is now mounted at `expectedUp`. */
+  private hasArrivedAt(expectedUp: Vector, force: Vector): boolean {
+    const originalErrorDeg = getAngleBetweenDeg(this.originalUp, expectedUp);
     return (
-      originalTiltDeg > MAX_LEVEL_TILT_DEG &&
-      getAngleBetweenDeg(force, UNIT_Z) < Math.min(MAX_LEVEL_TILT_DEG, originalTiltDeg / 3)
+      originalErrorDeg > MAX_ARRIVAL_ERROR_DEG &&
+      getAngleBetweenDeg(force, expectedUp) < Math.min(MAX_ARRIVAL_ERROR_DEG, originalErrorDeg / 3)
     );
   }
 }

@@ -1,5 +1,5 @@
 import { toRadians } from '../../angles';
-import { getLength, subtract, type Vector } from '../vector';
+import { getAngleBetweenDeg, getLength, subtract, UNIT_Z, type Vector } from '../vector';
 import { getRollDeg } from '../vehicleFrame';
 import type { VehicleSample } from '../VehicleSampler';
 import { Displacement } from './Displacement';
@@ -33,6 +33,9 @@ export class HandlingDetector {
   private history = new MotionHistory();
   private tremorDetector = new TremorDetector();
   private displacement: Displacement | null = null;
+  /** The attitude when last parked with the phone in position, and its value when this run began. */
+  private mountedUp = UNIT_Z;
+  private upBeforeRun = UNIT_Z;
   private runStartedAt = 0;
   private lastCalmAt = 0;
   private lastWithoutTremorAt = 0;
@@ -70,14 +73,18 @@ export class HandlingDetector {
       }
     } else {
       const start = this.findMovementStart(latest, sample.dtS, isInHand);
-      this.displacement = start && new Displacement(start, latest);
+      this.displacement = start && new Displacement(start, latest, this.upBeforeRun);
     }
     this.phoneMovedAt = this.displacement?.startedAt ?? this.getProvisionalMovedAt();
+    if (this.phoneMovedAt === null && !isInHand && isParked) {
+      this.mountedUp = up;
+    }
   }
 
   private startRun(timeMs: number): void {
     this.history = new MotionHistory();
     this.tremorDetector = new TremorDetector();
+    this.upBeforeRun = this.mountedUp;
     this.runStartedAt = timeMs;
     this.lastCalmAt = timeMs;
     this.lastFastAt = -Infinity;
@@ -108,7 +115,10 @@ export class HandlingDetector {
   private findGentleMovementStart(latest: HistoryEntry): HistoryEntry | null {
     const start = this.history.findEntryFrom(this.lastWithoutTremorAt - TREMOR_DELAY_MS - GRASP_MS);
     const { x, y } = subtract(latest.rotationDeg, start.rotationDeg);
-    return Math.hypot(x, y) > MIN_GENTLE_TILT_DEG ? start : null;
+    // A phone that was in a hand when the run began was tilted before the gyroscope could see it.
+    const unseenTiltDeg =
+      start.t === this.runStartedAt ? getAngleBetweenDeg(latest.force, this.upBeforeRun) : 0;
+    return Math.max(Math.hypot(x, y), unseenTiltDeg) > MIN_GENTLE_TILT_DEG ? start : null;
   }
 
   /** The tumbling that follows a rollover is the vehicle's, and its peak must stay on record. */

@@ -20,6 +20,12 @@ main {
   box-shadow: 0 0 0 2px #48525a;
   padding: 12px;
 }
+@media (min-width: 920px) {
+  .phone:has(iframe[width='390']) {
+    position: sticky;
+    top: 16px;
+  }
+}
 iframe {
   border: 0;
   border-radius: 24px;

@@ -36,7 +36,7 @@ export interface VehicleInput extends VibrationInput {
   phoneYawDeg: number;
 }
 
-export const DEFAULT_VEHICLE_INPUT: VehicleInput = {
+const DEFAULT_VEHICLE_INPUT: VehicleInput = {
   rollDeg: 0,
   pitchDeg: 0,
   lateralG: 0,

@@ -65,7 +65,9 @@ export class PhoneDriver {
     text: string,
     role: 'textbox' | 'searchbox' = 'textbox',
   ): Promise<void> {
-    await this.page.getByRole(role, { name: label, exact: true }).fill(text);
+    const field = this.page.getByRole(role, { name: label, exact: true });
+    await field.fill(text);
+    await field.evaluate(element => element.scrollIntoView({ block: 'center' }));
     await this.advanceTime(60);
   }
 

@@ -76,7 +76,6 @@ async function captureEditor(phone: PhoneDriver): Promise<void> {
   await phone.capture('editor-roof-load');
   await phone.fill('Name', 'Weekend rig');
   await phone.page.getByRole('textbox', { name: 'Name' }).blur();
-  await phone.page.waitForTimeout(600);
   await phone.capture('editor');
   await phone.press(/^Tyres: /);
   await phone.capture('editor-tyres');
@@ -158,9 +157,6 @@ async function captureLive(phone: PhoneDriver): Promise<void> {
 }
 
 async function captureTipAndYaw(phone: PhoneDriver): Promise<void> {
-  await phone.press('Settings');
-  await phone.press('Sound', 'switch');
-
   await startDrive(phone, /^Camper/);
   await phone.simulate({ rollDeg: 17, pitchDeg: -4 }, 4000);
   await phone.simulate({ rollDeg: 31, pitchDeg: 3 }, 500);
@@ -170,6 +166,9 @@ async function captureTipAndYaw(phone: PhoneDriver): Promise<void> {
   await phone.page.getByText('Your last drive was interrupted').waitFor();
   await phone.advanceTime(100);
   await phone.capture('vehicles-interrupted');
+  await phone.press('Settings');
+  await phone.press('Sound', 'switch');
+  await phone.press('Back');
   await phone.simulate({ mount: { ...DASHBOARD_MOUNT, yawDeg: 60 } });
   await phone.press(/^Camper/);
   await phone.press('Start drive');
@@ -178,7 +177,7 @@ async function captureTipAndYaw(phone: PhoneDriver): Promise<void> {
     await phone.simulate({ lateralG: turnIndex % 2 === 0 ? 0.25 : -0.25 }, 4000);
     await phone.simulate({ lateralG: 0 }, 2000);
   }
-  await phone.capture('live-dial-off');
+  await phone.capture('live-dial-off-muted');
   await phone.press(/^Dial is off/);
   await phone.capture('live-dial-fix');
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Icon } from './icons';
-import { RADII, TOUCH_TARGETS, useColors, type ColorName } from './theme';
+import { RADII, TOUCH_TARGETS, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -9,21 +9,23 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  fill?: ColorName;
+  /** Extends the touch target to the size that a gloved hand needs. */
+  isDrivingTarget?: boolean;
 }
 
 export function IconButton({
   icon: ButtonIcon,
   label,
   onPress,
-  fill = 'cardBackground',
+  isDrivingTarget = false,
 }: IconButtonProps): ReactElement {
   const colors = useColors();
   return (
     <Touchable
       aria-label={label}
+      hitSlop={isDrivingTarget ? (TOUCH_TARGETS.driving - TOUCH_TARGETS.standard) / 2 : 0}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors[fill] }]}
+      style={[styles.button, { backgroundColor: colors.cardBackground }]}
     >
       <ButtonIcon color={colors.text} size={22} />
     </Touchable>

@@ -65,7 +65,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
             <Text variant="title" role="heading" numberOfLines={3} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon={XIcon} label="Close" onPress={onClose} />
+            <IconButton icon={XIcon} label="Close" isDrivingTarget onPress={onClose} />
           </View>
           <ScrollView
             alwaysBounceVertical={false}

@@ -8,7 +8,6 @@ export { default as CircleDashedIcon } from 'lucide-react-native/icons/circle-da
 export { default as CircleOffIcon } from 'lucide-react-native/icons/circle-off';
 export { default as CloudRainIcon } from 'lucide-react-native/icons/cloud-rain';
 export { default as CompassIcon } from 'lucide-react-native/icons/compass';
-export { default as CrosshairIcon } from 'lucide-react-native/icons/crosshair';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
 export { default as GaugeIcon } from 'lucide-react-native/icons/gauge';
@@ -36,6 +35,5 @@ export { default as VibrateIcon } from 'lucide-react-native/icons/vibrate';
 export { default as Volume2Icon } from 'lucide-react-native/icons/volume-2';
 export { default as VolumeXIcon } from 'lucide-react-native/icons/volume-x';
 export { default as WeightIcon } from 'lucide-react-native/icons/weight';
-export { default as WifiOffIcon } from 'lucide-react-native/icons/wifi-off';
 export { default as XIcon } from 'lucide-react-native/icons/x';
 export type { LucideIcon as Icon } from 'lucide-react-native';

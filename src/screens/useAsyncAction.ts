@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-export const SAVE_FAILED_MESSAGE = 'Could not save. Free some storage space, then try again.';
+const SAVE_FAILED_MESSAGE = 'Could not save. Free some storage space, then try again.';
 export const DELETE_FAILED_MESSAGE = 'Could not delete. Try again.';
 
 type ActionRunner = (action: () => Promise<unknown>, failureMessage?: string) => Promise<void>;

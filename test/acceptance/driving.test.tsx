@@ -33,7 +33,7 @@ test('7. 200 kg on the roof raises tip at 15° of roll by the effective CG formu
   await press('Start drive');
   await simulate(2000, { rollDeg: 15 });
 
-  // h = (2000 × 800 + 200 × 2200) / 2200 = 927.3, and tan 15° / (1600 / (2 × 927.3)) = 31.1%
+  // h = (2100 × 800 + 200 × 2200) / 2300 = 921.7, and tan 15° / (1600 / (2 × 921.7)) = 30.9%
   expect(screen.getByTestId('tip-value')).toHaveTextContent('~31%');
 });
 
@@ -68,7 +68,7 @@ test('10. a drive that peaks at 30% offers no card', async () => {
 test('11. deleting a vehicle removes its drives, cards and images', async () => {
   const { services } = await renderAppWithHistory(2);
 
-  fireEvent(screen.getByText('Test rig'), 'longPress');
+  fireEvent(screen.getByText('Trail rig'), 'longPress');
   await press('Delete vehicle');
   expect(screen.getByText(/1 drive and 2 cards/)).toBeVisible();
   await press('Delete');

@@ -69,6 +69,23 @@ test('a fresh install reaches a saved card with a preset, no typed number and no
   await page.close();
 });
 
+test('dragging the mount dial snaps to 45°', async () => {
+  const { page, phone, tap } = await openPreview();
+  await page.getByRole('button', { name: 'Load sample vehicles and play a trail' }).click();
+  await tap(/^Weekend rig/);
+  await tap('Mount check');
+  const { x, y, width } = await phone.getByRole('slider').boundingBox();
+  const radius = width / 2;
+
+  await page.mouse.move(x + radius, y + 0.1 * radius);
+  await page.mouse.down();
+  await page.mouse.move(x + 1.65 * radius, y + 0.37 * radius, { steps: 5 });
+  await page.mouse.up();
+
+  assert.equal(await phone.getByTestId('mount-yaw').innerText(), '45°');
+  await page.close();
+});
+
 test('the demo button leads to a moving Live screen', async () => {
   const { page, phone, tap, waitForValue } = await openPreview();
   await page.getByRole('button', { name: 'Load sample vehicles and play a trail' }).click();

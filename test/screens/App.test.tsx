@@ -21,7 +21,7 @@ describe('start-up', () => {
     const services = await launchWithFailingReads();
     services.keyValueStore.shouldFailReads = false;
     await press('Try again');
-    expect(screen.getByText('Test rig')).toBeVisible();
+    expect(screen.getByText('Trail rig')).toBeVisible();
   });
 
   test('an unreadable record is reported beside the rest', async () => {
@@ -29,7 +29,7 @@ describe('start-up', () => {
     services.keyValueStore.entries.set('v1/vehicle/broken', '{');
     await renderApp({ services, vehicles: [{}] });
     expect(screen.getByText('Could not read 1 saved item')).toBeVisible();
-    expect(screen.getByText('Test rig')).toBeVisible();
+    expect(screen.getByText('Trail rig')).toBeVisible();
   });
 
   test('the splash screen is hidden after loading', async () => {

@@ -73,6 +73,14 @@ describe('readings', () => {
     expect(onCommit).toHaveBeenCalledTimes(10);
   });
 
+  test('a moving vehicle causes no more commits than five digit changes and a clock tick a second', async () => {
+    const { simulate, onCommit } = await startDrive();
+    await simulate(1000);
+    onCommit.mockClear();
+    await simulate(10_000, elapsedMs => ({ rollDeg: 20 * Math.sin(elapsedMs / 1000) }));
+    expect(onCommit.mock.calls.length).toBeLessThanOrEqual(60);
+  });
+
   test.each([
     ['landscape', 844, 390],
     ['split screen', 360, 320],

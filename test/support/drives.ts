@@ -33,7 +33,7 @@ export async function pressByTestId(testId: string, index = 0) {
 }
 
 export async function openPastDrive() {
-  await press('Options for Test rig');
+  await press('Options for Trail rig');
   await press('Past drives');
   await pressByTestId('drive-row');
 }

@@ -8,26 +8,11 @@ import { createAppStore, type AppState } from '../../src/api/storage/createAppSt
 import type { Vehicle } from '../../src/api/vehicles/vehicleSchema';
 import { App } from '../../src/App';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import { VEHICLE_DETAILS } from '../fixtures/vehicle';
 
 const SAMPLE_INTERVAL_MS = 20;
 const SAMPLES_PER_RENDER = 5;
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
-
-/** Static stability factor 1600 / (2 × 800) = 1, so that tip% is 100 × the lateral force ratio. */
-export const TEST_VEHICLE = {
-  name: 'Test rig',
-  bodyType: 'suv',
-  trackMm: 1600,
-  wheelbaseMm: 2800,
-  cgHeightMm: 800,
-  cgHeightSource: 'entered',
-  cgRearPct: 50,
-  massKg: 2000,
-  roofLoadKg: 0,
-  roofLoadHeightMm: 0,
-  liftMm: 0,
-  tyreClass: 'allTerrain',
-} as const;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -65,7 +50,7 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 export interface AppOptions {
-  /** Each is `TEST_VEHICLE`, calibrated upright, with these changes. */
+  /** Each is `VEHICLE_DETAILS`, calibrated upright, with these changes. */
   vehicles?: Partial<Vehicle>[];
   settings?: Partial<AppState['settings']>;
   /** Stores more before the launch. */
@@ -83,7 +68,7 @@ export async function renderApp({
   const store = createAppStore(services);
   await store.getState().load();
   for (const changes of vehicles) {
-    const { id } = await store.getState().addVehicle(TEST_VEHICLE);
+    const { id } = await store.getState().addVehicle(VEHICLE_DETAILS);
     await store
       .getState()
       .updateVehicle(id, { calibration: getLevelCalibration(UPRIGHT_MOUNT), ...changes });
@@ -145,7 +130,7 @@ export async function startDrive(
   return app;
 }
 
-export async function openVehicle(name: string = TEST_VEHICLE.name) {
+export async function openVehicle(name: string = VEHICLE_DETAILS.name) {
   fireEvent.press(screen.getByText(name));
   await advanceTime();
 }

@@ -2,7 +2,7 @@ import { getNearerLimit } from '../limits/limits';
 import type { DrivePoint } from './drivePoint';
 import { MAX_MOMENT_COUNT, type Moment } from './driveSchema';
 
-export const MIN_MOMENT_PCT = 50;
+const MIN_MOMENT_PCT = 50;
 const MIN_MOMENT_SPACING_MS = 10_000;
 
 /** Two maxima are separate peaks only with a dip this deep between them: a plateau is one peak. */

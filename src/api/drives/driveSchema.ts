@@ -17,7 +17,7 @@ const timeEntries = {
   elapsedMs: nonNegativeSchema,
 };
 
-export const momentSchema = v.object({
+const momentSchema = v.object({
   id: idSchema,
   driveId: idSchema,
   ...timeEntries,

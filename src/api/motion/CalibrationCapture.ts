@@ -10,7 +10,7 @@ import { calculateMean, normalize, type Vector } from './vector';
 
 export type { CalibrationRetryReason };
 
-export const CALIBRATION_DURATION_MS = 2000;
+const CALIBRATION_DURATION_MS = 2000;
 
 /** A capture is checked while it runs, so that a disturbed one starts again without delay. */
 const CHECK_INTERVAL_MS = 500;

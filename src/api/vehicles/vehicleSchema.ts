@@ -9,7 +9,7 @@ export const BODY_TYPES = ['suv', 'pickup', 'highRoofVan'] as const;
 export type BodyType = (typeof BODY_TYPES)[number];
 
 /** `derived` is from NHTSA's static stability factor; `entered` was typed by the driver. */
-export const CG_HEIGHT_SOURCES = ['measured', 'derived', 'estimated', 'entered'] as const;
+const CG_HEIGHT_SOURCES = ['measured', 'derived', 'estimated', 'entered'] as const;
 export type CgHeightSource = (typeof CG_HEIGHT_SOURCES)[number];
 
 export interface Range {

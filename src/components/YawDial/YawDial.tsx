@@ -32,7 +32,7 @@ export function YawDial({
 
   function isOnRing({ nativeEvent }: GestureResponderEvent): boolean {
     const distance = Math.hypot(nativeEvent.locationX - radius, nativeEvent.locationY - radius);
-    return distance >= radius * MIN_TOUCH_RADIUS_RATIO;
+    return distance >= radius * MIN_TOUCH_RADIUS_RATIO && distance <= radius;
   }
 
   function moveDrag({ nativeEvent }: GestureResponderEvent): void {

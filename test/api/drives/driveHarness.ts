@@ -9,7 +9,7 @@ import type { Reading } from '../../../src/api/drives/reading';
 import type { MotionListener, MotionSample } from '../../../src/api/services';
 import { CALIBRATED_VEHICLE } from '../../fixtures/vehicle';
 
-export const STEP_MS = 20;
+const STEP_MS = 20;
 
 type InputScript = Partial<VehicleInput> | ((elapsedMs: number) => Partial<VehicleInput>);
 

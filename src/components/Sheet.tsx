@@ -1,5 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { XIcon } from './icons';
@@ -46,7 +54,8 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
         <Pressable
           accessible={false}
           aria-hidden
-          onPress={onClose}
+          // A tap that is meant to hide the keyboard must not discard what was typed.
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
           style={StyleSheet.absoluteFill}
         />
         <View

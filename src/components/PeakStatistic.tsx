@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Drive } from '../api/drives/driveSchema';
+import { hasValidReading } from '../api/drives/hasValidReading';
 import { getAlertLevel, toDisplayPct } from '../api/limits/advisory';
 import type { LimitKind } from '../api/limits/limits';
 import { ApproximateValue } from './ApproximateValue';
 import { Statistic } from './Statistic';
 import { getAlertColor } from './theme';
-
-/** False when the sensors never gave a valid reading, so that the peaks of 0 mean nothing. */
-export function hasValidReading(drive: Drive): boolean {
-  return drive.timeline.gripPct.some(pct => pct !== null);
-}
 
 interface PeakStatisticProps {
   limit: LimitKind;

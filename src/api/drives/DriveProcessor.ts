@@ -4,6 +4,7 @@ import { MotionEstimator } from '../motion/MotionEstimator';
 import { isSampleValid } from '../motion/sample';
 import type { Mount } from '../motion/types';
 import type { AlertCue, MotionSample } from '../services';
+import { getMount } from '../vehicles/getMount';
 import type { Vehicle } from '../vehicles/vehicleSchema';
 import { DriveClock, STALL_TIMEOUT_MS } from './DriveClock';
 import { DriveRecorder } from './DriveRecorder';
@@ -43,10 +44,7 @@ export class DriveProcessor {
   private vibration: { cue: AlertCue; t: number } | null = null;
 
   constructor({ driveId, vehicle, condition, startedAt }: DriveProcessorOptions) {
-    const { calibration, mountYawDeg } = vehicle;
-    if (calibration === null) {
-      throw new Error(`vehicle.calibration is null for vehicle ${vehicle.id}`);
-    }
+    this.estimator = new MotionEstimator(getMount(vehicle));
     this.identity = {
       id: driveId,
       vehicleId: vehicle.id,
@@ -55,7 +53,6 @@ export class DriveProcessor {
     };
     this.clock = new DriveClock(startedAt);
     this.tracker = new ReadingTracker(vehicle, condition);
-    this.estimator = new MotionEstimator({ calibration, mountYawDeg });
     this.condition = condition;
     this.surfaceLog = [this.createSurfaceLogEntry()];
     this.reading = this.tracker.getReading(0);

@@ -1,3 +1,4 @@
+import { GRAVITY_MPS2 } from '../motion/types';
 import type { MotionSample } from '../services';
 
 export type SensorPlatform = 'ios' | 'android';
@@ -10,12 +11,10 @@ export interface SensorEvent {
   timestamp: number;
 }
 
-const STANDARD_GRAVITY_M_PER_S2 = 9.80665;
-
 /** The accelerometer's z value while the phone lies face up at rest, where specific force is +1 g. */
 const FACE_UP_ACCELERATION: Record<SensorPlatform, number> = {
   ios: -1,
-  android: STANDARD_GRAVITY_M_PER_S2,
+  android: GRAVITY_MPS2,
 };
 
 /** Both platforms share the phone axes and the gyroscope's units; only acceleration differs. */

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { hasValidReading } from '../../api/drives/hasValidReading';
 import { ClimbingVehicle } from '../../components/artwork/ClimbingVehicle';
 import { getVehicleAppearance } from '../../components/artwork/VehicleFigure';
 import { Button, ButtonRow } from '../../components/Button';
@@ -6,7 +7,6 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { CheckIcon, DownloadIcon, ShareIcon } from '../../components/icons';
 import { Notice } from '../../components/Notice';
-import { hasValidReading } from '../../components/PeakStatistic';
 import { Screen } from '../../components/Screen';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { useWindowLayout } from '../../components/useWindowLayout';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { connectAlerts } from '../../api/drives/connectAlerts';
 import { DriveSession } from '../../api/drives/DriveSession';
+import { getMount } from '../../api/vehicles/getMount';
 import type { Vehicle } from '../../api/vehicles/vehicleSchema';
 import { useAppStore, useServices } from '../AppContext';
-import { getMount } from '../shared/getMount';
 import { useSensorOwnership } from '../shared/useSensorOwnership';
 
 /** Runs one drive for as long as the screen is mounted. Null during the first render. */

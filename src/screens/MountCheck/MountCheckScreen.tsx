@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getPhonePose } from '../../api/motion/phonePose';
+import { getPhonePose, isPhoneFlat } from '../../api/motion/phonePose';
+import { getMount } from '../../api/vehicles/getMount';
 import { Button, ButtonRow } from '../../components/Button';
 import { CompassIcon } from '../../components/icons';
 import { Screen } from '../../components/Screen';
@@ -9,7 +10,6 @@ import { useWindowLayout } from '../../components/useWindowLayout';
 import { YawDial } from '../../components/YawDial/YawDial';
 import { useAppState, useVehicle } from '../AppContext';
 import type { ScreenProps } from '../routes';
-import { getMount } from '../shared/getMount';
 import { LevelGroundSheet } from '../shared/LevelGroundSheet';
 import { SensorsUnavailableScreen } from '../shared/SensorsUnavailableScreen';
 import { useKeepAwake } from '../shared/useKeepAwake';
@@ -101,7 +101,7 @@ export function MountCheckScreen({ navigation, route }: ScreenProps<'MountCheck'
             <YawDial
               yawDeg={yawDeg}
               size={dialSize}
-              isPhoneFlat={pose.posture === 'flat' || pose.posture === 'faceDown'}
+              isPhoneFlat={isPhoneFlat(calibration.gravityRef)}
               onChange={changeYaw}
               onDrag={draggedYawDeg => {
                 setIsDragging(true);

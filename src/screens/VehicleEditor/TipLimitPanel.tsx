@@ -11,6 +11,7 @@ import {
   type VehicleForm,
 } from '../../api/vehicles/vehicleForm';
 import { ApproximateValue } from '../../components/ApproximateValue';
+import { formatAngle } from '../../components/format';
 import { Statistic } from '../../components/Statistic';
 import { Text } from '../../components/Text';
 import { DiagramPanel } from './DiagramPanel';
@@ -26,7 +27,7 @@ function getCaption(form: VehicleForm, { geometry, errors }: ParsedGeometry): st
     return `${verb} ${GEOMETRY_FIELD_LABELS[field].toLowerCase()}`;
   }
   const unloadedAngleDeg = calculateTipAngleDeg({ ...geometry, roofLoadKg: 0 });
-  return geometry.roofLoadKg > 0 ? `Roof empty: ~${Math.round(unloadedAngleDeg)}°` : 'No roof load';
+  return geometry.roofLoadKg > 0 ? `Roof empty: ${formatAngle(unloadedAngleDeg)}` : 'No roof load';
 }
 
 interface TipLimitPanelProps {

@@ -4,6 +4,7 @@ import { calculateTipAngleDeg } from '../../api/limits/limits';
 import type { VehiclePreset } from '../../api/vehicles/presets';
 import { getPresetDetails } from '../../api/vehicles/vehicleForm';
 import { VehicleFigure } from '../../components/artwork/VehicleFigure';
+import { formatAngle } from '../../components/format';
 import { Text } from '../../components/Text';
 import { RADII, SPACING, useColors } from '../../components/theme';
 import { Touchable } from '../../components/Touchable';
@@ -53,7 +54,7 @@ export const PresetRow = memo(function PresetRowView({
         </Text>
       </View>
       <Text variant="title" color="tip">
-        ~{tipAngleDeg}°
+        {formatAngle(tipAngleDeg)}
       </Text>
     </Touchable>
   );

@@ -7,7 +7,7 @@ import {
 } from '../../../scripts/benchmarks/motion/attitudeCases';
 import { easeIn } from '../../../scripts/benchmarks/motion/handlingCases';
 import { SIDEHILL } from '../../../scripts/benchmarks/motion/methods';
-import { calculateAverage } from '../../../scripts/benchmarks/motion/statistics';
+import { calculateAverage } from '../../../scripts/benchmarks/statistics';
 import { MotionEstimator } from '../../../src/api/motion/MotionEstimator';
 import {
   estimateDrive,

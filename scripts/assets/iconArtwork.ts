@@ -22,12 +22,12 @@ const CIRCLE_SCALE = 1.1;
 
 // Vehicle and slope coordinates: the origin is on the ground between the tyres, and y points down.
 
-function mirror(rightHalf: string): string {
+function mirrorPath(rightHalf: string): string {
   return `${rightHalf}<g transform="scale(-1 1)">${rightHalf}</g>`;
 }
 
 const ROOF_LOAD = '<rect x="-138" y="-566" width="276" height="54" rx="22"/>';
-const TAIL_LIGHTS = mirror('<rect x="138" y="-306" width="36" height="78" rx="12"/>');
+const TAIL_LIGHTS = mirrorPath('<rect x="138" y="-306" width="36" height="78" rx="12"/>');
 /** Hides the contour lines behind the glass and between the tyres. */
 const VEHICLE_BACKDROP = '<path d="M-200 0V-330L-160 -470H160L200 -330V0Z"/>';
 
@@ -40,7 +40,7 @@ const VEHICLE_MASK = `
       <rect x="-222" y="-186" width="444" height="38" rx="14"/>
       <path d="M-200 -200V-316Q-200 -332 -192 -344L-168 -458Q-162 -486 -134 -486H134
                Q162 -486 168 -458L192 -344Q200 -332 200 -316V-200Z"/>
-      ${mirror(`
+      ${mirrorPath(`
         <rect x="124" y="-136" width="106" height="136" rx="26"/>
         <rect x="84" y="-514" width="24" height="32"/>
         <rect x="210" y="-408" width="40" height="60" rx="14"/>
@@ -53,7 +53,7 @@ const VEHICLE_MASK = `
     <circle cy="-274" r="94" fill="#fff" stroke="#000" stroke-width="15"/>
     <circle cy="-274" r="40" fill="none" stroke="#000" stroke-width="15"/>
     <g fill="none" stroke="#000" stroke-width="10" stroke-linecap="round" stroke-linejoin="round">
-      ${mirror([-100, -68, -36].map(y => `<path d="M152 ${y + 7}l25 -14l25 14"/>`).join(''))}
+      ${mirrorPath([-100, -68, -36].map(y => `<path d="M152 ${y + 7}l25 -14l25 14"/>`).join(''))}
     </g>
     ${TAIL_LIGHTS}
   </mask>`;

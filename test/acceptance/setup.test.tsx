@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FLAT_MOUNT, getLevelCalibration } from '../../dev/simulator/mount';
 import { dragDial } from '../support/dial';
-import { openVehicle, press, readStoredState, renderApp } from '../support/renderApp';
+import { openVehicle, pressControl, readStoredState, renderApp } from '../support/renderApp';
 
 async function openCalibration() {
   const app = await renderApp({
@@ -9,8 +9,8 @@ async function openCalibration() {
     settings: { disclaimerAccepted: true },
   });
   await openVehicle();
-  await press('Start drive');
-  await press('Yes, it’s level');
+  await pressControl('Start drive');
+  await pressControl('Yes, it’s level');
   return app;
 }
 
@@ -26,45 +26,47 @@ test('1. a fresh install shows the empty state and makes no network request', as
 
 test('2. a track width of 500 gets an inline error and saves nothing', async () => {
   const { services } = await renderApp();
-  await press('Add vehicle');
-  await press(/^Chevrolet Colorado/);
+  await pressControl('Add vehicle');
+  await pressControl(/^Chevrolet Colorado/);
 
   fireEvent.changeText(screen.getByLabelText('Track width'), '500');
-  await press('Save');
+  await pressControl('Save');
 
   expect(screen.getByText(/between 1000 and 2500 mm/)).toBeVisible();
   expect((await readStoredState(services)).vehicles).toEqual([]);
 });
 
 test('3. shaking during calibration retries and stores nothing', async () => {
-  const { services, simulate } = await openCalibration();
+  const { services, simulateMotion } = await openCalibration();
 
-  await simulate(5000, { shakeG: 0.5 });
+  await simulateMotion(5000, { shakeG: 0.5 });
 
   expect(screen.getByText('Hold still, retrying')).toBeVisible();
   expect((await readStoredState(services)).vehicles[0].calibration).toBeNull();
 });
 
 test('4. two still seconds open Mount check with a level bubble', async () => {
-  const { simulate } = await openCalibration();
+  const { simulateMotion } = await openCalibration();
 
-  await simulate(2200, { mount: FLAT_MOUNT });
+  await simulateMotion(2200, { mount: FLAT_MOUNT });
   expect(screen.getByRole('heading', { name: 'Mount check' })).toBeVisible();
 
-  await simulate(500, { mount: FLAT_MOUNT });
+  await simulateMotion(500, { mount: FLAT_MOUNT });
   expect(screen.getByTestId('mount-roll')).toHaveTextContent('~0°');
   expect(screen.getByTestId('mount-pitch')).toHaveTextContent('~0°');
 });
 
 test('5. with the phone and the dial at 90°, a sideways tilt reads as roll', async () => {
   const mount = { ...FLAT_MOUNT, yawDeg: 90 };
-  const { simulate } = await renderApp({ vehicles: [{ calibration: getLevelCalibration(mount) }] });
+  const { simulateMotion } = await renderApp({
+    vehicles: [{ calibration: getLevelCalibration(mount) }],
+  });
   await openVehicle();
-  await press('Mount check');
-  await simulate(1000, { mount });
+  await pressControl('Mount check');
+  await simulateMotion(1000, { mount });
 
   await dragDial(90);
-  await simulate(3000, { mount, rollDeg: 12 });
+  await simulateMotion(3000, { mount, rollDeg: 12 });
 
   expect(screen.getByTestId('mount-roll')).toHaveTextContent('~12°');
   expect(screen.getByText('right low')).toBeVisible();
@@ -76,7 +78,7 @@ test('8. sand disables the wet toggle', async () => {
   await openVehicle();
   expect(screen.getByRole('switch', { name: 'Wet' })).toBeEnabled();
 
-  await press('Sand', 'radio');
+  await pressControl('Sand', 'radio');
 
   expect(screen.getByRole('switch', { name: 'Wet' })).toBeDisabled();
 });
@@ -85,7 +87,7 @@ test('12. Start drive shows the disclaimer first', async () => {
   const { services } = await renderApp({ vehicles: [{}] });
   await openVehicle();
 
-  await press('Start drive');
+  await pressControl('Start drive');
 
   expect(screen.getByText(/advisories, not safety determinations/)).toBeVisible();
   expect(services.motionSource.isRunning).toBe(false);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { THEME_COLORS } from '../../src/components/theme';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { openVehicle, press, readStoredState, renderApp } from '../support/renderApp';
+import { openVehicle, pressControl, readStoredState, renderApp } from '../support/renderApp';
 
 describe('start-up', () => {
   async function launchWithFailingReads() {
@@ -20,7 +20,7 @@ describe('start-up', () => {
   test('Try again loads the data once reads work', async () => {
     const services = await launchWithFailingReads();
     services.keyValueStore.shouldFailReads = false;
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByText('Trail rig')).toBeVisible();
   });
 
@@ -42,7 +42,7 @@ describe('Drive setup', () => {
   test('the limits follow the surface', async () => {
     await renderApp({ vehicles: [{}] });
     await openVehicle();
-    await press('Gravel', 'radio');
+    await pressControl('Gravel', 'radio');
     // atan 0.60 = 31.0°, and atan 1 = 45°
     expect(screen.getByTestId('grip-limit')).toHaveTextContent('~31°');
     expect(screen.getByTestId('tip-limit')).toHaveTextContent('~45°');
@@ -57,9 +57,9 @@ describe('Drive setup', () => {
   test('the wet toggle keeps its position across sand', async () => {
     await renderApp({ vehicles: [{}] });
     await openVehicle();
-    await press('Wet', 'switch');
-    await press('Sand', 'radio');
-    await press('Rock', 'radio');
+    await pressControl('Wet', 'switch');
+    await pressControl('Sand', 'radio');
+    await pressControl('Rock', 'radio');
     expect(screen.getByText(/on wet rock/)).toBeVisible();
   });
 });
@@ -70,17 +70,17 @@ describe('Settings', () => {
       vehicles: [{ roofLoadKg: 85, roofLoadHeightMm: 2100 }],
     });
     const { vehicles } = await readStoredState(services);
-    await press('Settings');
-    await press('Imperial', 'radio');
-    await press('Back');
+    await pressControl('Settings');
+    await pressControl('Imperial', 'radio');
+    await pressControl('Back');
     expect(screen.getByText(/187 lb on the roof/)).toBeVisible();
     expect((await readStoredState(services)).vehicles).toEqual(vehicles);
   });
 
   test.each(['day', 'night'] as const)('the %s theme overrides the system', async theme => {
     await renderApp();
-    await press('Settings');
-    await press(new RegExp(theme, 'i'), 'radio');
+    await pressControl('Settings');
+    await pressControl(new RegExp(theme, 'i'), 'radio');
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
       color: THEME_COLORS[theme].text,
     });
@@ -88,15 +88,15 @@ describe('Settings', () => {
 
   test('a tone can be heard', async () => {
     const { services } = await renderApp();
-    await press('Settings');
-    await press(/^Tip above 95%/);
+    await pressControl('Settings');
+    await pressControl(/^Tip above 95%/);
     expect(services.alertPlayer.playTone).toHaveBeenCalledWith('tipDanger');
   });
 
   test('About carries the attribution that the vehicle data requires', async () => {
     await renderApp();
-    await press('Settings');
-    await press(/^About Sidehill/);
+    await pressControl('Settings');
+    await pressControl(/^About Sidehill/);
     expect(
       screen.getByText(
         /Contains information licensed under the Open Government Licence – Canada\./,

@@ -3,22 +3,18 @@ import { ScrollView, TextInput, View } from 'react-native';
 import {
   advanceTime,
   openVehicle,
-  press,
+  pressControl,
   readStoredState,
   renderApp,
   setWindowSize,
+  typeText,
 } from '../support/renderApp';
 
 async function openEditor(changes = {}, units: 'metric' | 'imperial' = 'metric') {
   const { services } = await renderApp({ vehicles: [changes], settings: { units } });
   await openVehicle();
-  await press('Edit vehicle');
+  await pressControl('Edit vehicle');
   return { services, readVehicle: async () => (await readStoredState(services)).vehicles[0] };
-}
-
-async function type(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
 }
 
 function queryHeading(name: string) {
@@ -30,15 +26,15 @@ afterEach(() => jest.clearAllMocks());
 describe('saving', () => {
   test('a vehicle typed from scratch is stored', async () => {
     const { services } = await renderApp();
-    await press('Add vehicle');
-    await press(/Enter my own/);
-    await type('Name', ' Нива 🛻 ');
-    await type('Track width', '1,430');
-    await type('Wheelbase', '2 200');
-    await type('Kerb mass', '1.285');
-    await type('Centre of gravity height', '660');
-    await press('Pickup', 'radio');
-    await press('Save');
+    await pressControl('Add vehicle');
+    await pressControl(/Enter my own/);
+    await typeText('Name', ' Нива 🛻 ');
+    await typeText('Track width', '1,430');
+    await typeText('Wheelbase', '2 200');
+    await typeText('Kerb mass', '1.285');
+    await typeText('Centre of gravity height', '660');
+    await pressControl('Pickup', 'radio');
+    await pressControl('Save');
     expect((await readStoredState(services)).vehicles).toMatchObject([
       {
         name: 'Нива 🛻',
@@ -56,8 +52,8 @@ describe('saving', () => {
   test('an edit in imperial units changes no other stored value', async () => {
     const { readVehicle } = await openEditor({ mountYawDeg: 30 }, 'imperial');
     const original = await readVehicle();
-    await type('Lift', '2,5');
-    await press('Save');
+    await typeText('Lift', '2,5');
+    await pressControl('Save');
     expect(await readVehicle()).toEqual({
       ...original,
       liftMm: 63.5,
@@ -67,29 +63,29 @@ describe('saving', () => {
 
   test('a saved edit returns to Vehicles without a question', async () => {
     await openEditor();
-    await type('Name', 'Daily');
-    await press('Save');
+    await typeText('Name', 'Daily');
+    await pressControl('Save');
     expect(queryHeading('Vehicles')).toBeOnTheScreen();
     expect(screen.getByText('Daily')).toBeOnTheScreen();
   });
 
   test('a failed save is shown and can be repeated with the same text', async () => {
     const { services, readVehicle } = await openEditor();
-    await type('Lift', '75');
+    await typeText('Lift', '75');
     services.keyValueStore.shouldFailWrites = true;
-    await press('Save');
+    await pressControl('Save');
     await advanceTime(1000);
     expect(screen.getByText(/Could not save/)).toBeOnTheScreen();
     services.keyValueStore.shouldFailWrites = false;
-    await press('Save');
+    await pressControl('Save');
     expect(await readVehicle()).toMatchObject({ liftMm: 75 });
   });
 
   test('a short window keeps the typed text and can save it', async () => {
     const { readVehicle } = await openEditor();
-    await type('Lift', '75');
+    await typeText('Lift', '75');
     setWindowSize(844, 390);
-    await press('Save');
+    await pressControl('Save');
     expect(await readVehicle()).toMatchObject({ liftMm: 75 });
   });
 });
@@ -97,9 +93,9 @@ describe('saving', () => {
 describe('validation', () => {
   test('an invalid value is reported on save, not while typing', async () => {
     const { readVehicle } = await openEditor();
-    await type('Track width', '500');
+    await typeText('Track width', '500');
     expect(screen.queryByText(/must be/)).toBeNull();
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Track width must be between 1000 and 2500 mm.')).toBeOnTheScreen();
     expect(await readVehicle()).toMatchObject({ trackMm: 1600 });
   });
@@ -110,34 +106,34 @@ describe('validation', () => {
     jest
       .mocked(View.prototype.measureLayout)
       .mockImplementationOnce((_ancestor, onSuccess) => onSuccess(0, fieldY, 160, 100));
-    await type('Roof load', '900');
-    await press('Save');
+    await typeText('Roof load', '900');
+    await pressControl('Save');
     expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: fieldY - 8, animated: true });
   });
 
   test('removing the roof load clears the error of its height', async () => {
     await openEditor();
-    await type('Roof load', '80');
-    await press('Save');
+    await typeText('Roof load', '80');
+    await pressControl('Save');
     expect(screen.getByText(/Roof load height must be/)).toBeOnTheScreen();
-    await type('Roof load', '');
+    await typeText('Roof load', '');
     expect(screen.queryByText(/Roof load height must be/)).toBeNull();
   });
 
   test('an implausible CG height is not stored when the driver chooses to change it', async () => {
     const { readVehicle } = await openEditor();
-    await type('Centre of gravity height', '300');
-    await press('Save');
+    await typeText('Centre of gravity height', '300');
+    await pressControl('Save');
     expect(screen.getByText('A centre of gravity at 300 mm?')).toBeOnTheScreen();
-    await press('Change it');
+    await pressControl('Change it');
     expect(await readVehicle()).toMatchObject({ cgHeightMm: 800 });
   });
 
   test('an implausible CG height is stored when the driver confirms it', async () => {
     const { readVehicle } = await openEditor();
-    await type('Centre of gravity height', '1900');
-    await press('Save');
-    await press('Save anyway');
+    await typeText('Centre of gravity height', '1900');
+    await pressControl('Save');
+    await pressControl('Save anyway');
     expect(await readVehicle()).toMatchObject({ cgHeightMm: 1900 });
   });
 });
@@ -145,8 +141,8 @@ describe('validation', () => {
 describe('while typing', () => {
   test('the tip limit is shown with and without the roof load', async () => {
     await openEditor();
-    await type('Roof load', '200');
-    await type('Roof load height', '2100');
+    await typeText('Roof load', '200');
+    await typeText('Roof load height', '2100');
     // h = (2000 × 800 + 200 × 2100) / 2200 = 918 mm, and atan(800 / 918) = 41.1°.
     expect(screen.getByTestId('tip-limit-preview')).toHaveTextContent('~41°');
     expect(screen.getByText('Roof empty: ~45°')).toBeOnTheScreen();
@@ -154,7 +150,7 @@ describe('while typing', () => {
 
   test('an invalid value replaces the tip limit with dashes and the cause', async () => {
     await openEditor();
-    await type('Track width', '16');
+    await typeText('Track width', '16');
     expect(screen.getByTestId('tip-limit-preview')).toHaveTextContent('– –');
     expect(screen.getByText('Check track width')).toBeOnTheScreen();
   });
@@ -169,9 +165,9 @@ describe('while typing', () => {
 
   test('a keystroke re-renders no other field', async () => {
     await openEditor();
-    await type('Lift', '5');
+    await typeText('Lift', '5');
     const { props } = screen.getByLabelText('Wheelbase');
-    await type('Lift', '50');
+    await typeText('Lift', '50');
     expect(screen.getByLabelText('Wheelbase').props).toBe(props);
   });
 
@@ -191,7 +187,7 @@ describe('while typing', () => {
   test('a typed CG height replaces the stated source', async () => {
     await openEditor({ cgHeightSource: 'measured' });
     expect(screen.getByText('Measured by NHTSA')).toBeOnTheScreen();
-    await type('Centre of gravity height', '820');
+    await typeText('Centre of gravity height', '820');
     expect(screen.getByText('Entered by you')).toBeOnTheScreen();
   });
 });
@@ -199,26 +195,26 @@ describe('while typing', () => {
 describe('sheets', () => {
   test('the chosen tyre class is stored', async () => {
     const { readVehicle } = await openEditor();
-    await press('Tyres: All-terrain');
-    await press('Mud-terrain', 'radio');
-    await press('Save');
+    await pressControl('Tyres: All-terrain');
+    await pressControl('Mud-terrain', 'radio');
+    await pressControl('Save');
     expect(await readVehicle()).toMatchObject({ tyreClass: 'mudTerrain' });
   });
 
   test('an estimate in inches is stored unrounded, with its source', async () => {
     const { readVehicle } = await openEditor({}, 'imperial');
-    await press(/Don’t know the centre of gravity/);
-    await type('Stock roof height', '74');
-    await press('Use estimate');
-    await press('Save');
+    await pressControl(/Don’t know the centre of gravity/);
+    await typeText('Stock roof height', '74');
+    await pressControl('Use estimate');
+    await pressControl('Save');
     // 0.40 × 74 in = 752 mm. The field shows 29.6 in, which is 751.84 mm.
     expect(await readVehicle()).toMatchObject({ cgHeightMm: 752, cgHeightSource: 'estimated' });
   });
 
   test('the estimator rejects an empty roof height', async () => {
     await openEditor();
-    await press(/Don’t know the centre of gravity/);
-    await press('Use estimate');
+    await pressControl(/Don’t know the centre of gravity/);
+    await pressControl('Use estimate');
     expect(screen.getByText(/Stock roof height must be .* 1200 and 3500 mm/)).toBeOnTheScreen();
   });
 });
@@ -226,24 +222,24 @@ describe('sheets', () => {
 describe('leaving', () => {
   test('an unedited form closes at once', async () => {
     await openEditor();
-    await press('Back');
+    await pressControl('Back');
     expect(queryHeading('Edit vehicle')).toBeNull();
   });
 
   test('Keep editing keeps the typed text', async () => {
     await openEditor();
-    await type('Lift', '75');
-    await press('Back');
-    await press('Keep editing');
+    await typeText('Lift', '75');
+    await pressControl('Back');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('Lift')).toHaveDisplayValue('75');
   });
 
   test('Discard closes the editor and stores nothing', async () => {
     const { readVehicle } = await openEditor();
-    await press('Tyres: All-terrain');
-    await press('Winter', 'radio');
-    await press('Back');
-    await press('Discard');
+    await pressControl('Tyres: All-terrain');
+    await pressControl('Winter', 'radio');
+    await pressControl('Back');
+    await pressControl('Discard');
     expect(queryHeading('Edit vehicle')).toBeNull();
     expect(await readVehicle()).toMatchObject({ tyreClass: 'allTerrain' });
   });

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, press, readStoredState, renderApp } from '../support/renderApp';
+import { advanceTime, pressControl, readStoredState, renderApp } from '../support/renderApp';
 
 async function openPresets() {
   const app = await renderApp();
-  await press('Add vehicle');
+  await pressControl('Add vehicle');
   return app;
 }
 
-async function search(query: string) {
+async function enterQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search vehicles'), query);
   await advanceTime();
 }
@@ -20,14 +20,14 @@ test('the list mounts only its first rows', async () => {
 
 test('a search leaves only the matching presets', async () => {
   await openPresets();
-  await search('4 runner');
+  await enterQuery('4 runner');
   expect(screen.getByText('Toyota 4Runner 2022')).toBeOnTheScreen();
   expect(screen.queryByText('Chevrolet Colorado 2022')).toBeNull();
 });
 
 test('a row shows the tip limit and the source of the CG height', async () => {
   await openPresets();
-  await search('samurai');
+  await enterQuery('samurai');
   // atan(1306 / (2 × 600)) = 47.4°
   expect(screen.getByText('~47°')).toBeOnTheScreen();
   expect(screen.getByText('CG measured by NHTSA')).toBeOnTheScreen();
@@ -35,23 +35,23 @@ test('a row shows the tip limit and the source of the CG height', async () => {
 
 test('a search without a match leads on to a blank editor', async () => {
   await openPresets();
-  await search('unimog');
+  await enterQuery('unimog');
   expect(screen.getByText('No match')).toBeOnTheScreen();
-  await press(/Enter my own/);
+  await pressControl(/Enter my own/);
   expect(screen.getByLabelText('Track width')).toHaveDisplayValue('');
 });
 
 test('clearing the search restores the list', async () => {
   await openPresets();
-  await search('unimog');
-  await press('Clear search');
+  await enterQuery('unimog');
+  await pressControl('Clear search');
   expect(screen.getByText('Chevrolet Colorado 2022')).toBeOnTheScreen();
 });
 
 test('a preset is saved without typing a value', async () => {
   const { services } = await openPresets();
-  await press('Ford Bronco 2-door');
-  await press('Save');
+  await pressControl('Ford Bronco 2-door');
+  await pressControl('Save');
   expect((await readStoredState(services)).vehicles).toMatchObject([
     { name: 'Ford Bronco 2-door', trackMm: 1700, cgHeightMm: 766, cgHeightSource: 'derived' },
   ]);
@@ -60,8 +60,8 @@ test('a preset is saved without typing a value', async () => {
 
 test('two taps on Save add one vehicle', async () => {
   const { services } = await openPresets();
-  await press('Ford Bronco 2-door');
+  await pressControl('Ford Bronco 2-door');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await press('Save');
+  await pressControl('Save');
   expect((await readStoredState(services)).vehicles).toHaveLength(1);
 });

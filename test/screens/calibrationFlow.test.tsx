@@ -2,22 +2,28 @@ import { act, screen } from '@testing-library/react-native';
 import { interpolateKeyframes } from '../../dev/simulator/keyframes';
 import { getLevelCalibration, UPRIGHT_MOUNT } from '../../dev/simulator/mount';
 import { dragDial } from '../support/dial';
-import { advanceTime, openVehicle, press, readStoredState, renderApp } from '../support/renderApp';
+import {
+  advanceTime,
+  openVehicle,
+  pressControl,
+  readStoredState,
+  renderApp,
+} from '../support/renderApp';
 
 async function openFromDriveSetup(buttonName: string, vehicle = {}, disclaimerAccepted = true) {
   const app = await renderApp({ vehicles: [vehicle], settings: { disclaimerAccepted } });
   await openVehicle();
-  await press(buttonName);
+  await pressControl(buttonName);
   return { ...app, readVehicle: async () => (await readStoredState(app.services)).vehicles[0] };
 }
 
 test('a first drive leads through the disclaimer, calibration and Mount check to Live', async () => {
-  const { simulate } = await openFromDriveSetup('Start drive', { calibration: null }, false);
-  await press('I understand');
-  await press('Yes, it’s level');
-  await simulate(2200);
-  await press('Done');
-  await simulate(1000, { rollDeg: 0 });
+  const { simulateMotion } = await openFromDriveSetup('Start drive', { calibration: null }, false);
+  await pressControl('I understand');
+  await pressControl('Yes, it’s level');
+  await simulateMotion(2200);
+  await pressControl('Done');
+  await simulateMotion(1000, { rollDeg: 0 });
   expect(screen.getByText('Both limits far off.')).toBeVisible();
 });
 
@@ -29,37 +35,37 @@ describe('Calibration', () => {
   });
 
   test('a failed capture keeps the previous calibration', async () => {
-    const { simulate, readVehicle } = await openFromDriveSetup('Recalibrate');
-    await press('Yes, it’s level');
-    await simulate(3000, { shakeG: 0.5 });
-    await press('Cancel');
+    const { simulateMotion, readVehicle } = await openFromDriveSetup('Recalibrate');
+    await pressControl('Yes, it’s level');
+    await simulateMotion(3000, { shakeG: 0.5 });
+    await pressControl('Cancel');
     expect((await readVehicle()).calibration).toEqual(
       JSON.parse(JSON.stringify(getLevelCalibration(UPRIGHT_MOUNT))),
     );
   });
 
   test('three retries bring advice', async () => {
-    const { simulate } = await openFromDriveSetup('Recalibrate');
-    await press('Yes, it’s level');
-    await simulate(7000, { shakeG: 0.5 });
+    const { simulateMotion } = await openFromDriveSetup('Recalibrate');
+    await pressControl('Yes, it’s level');
+    await simulateMotion(7000, { shakeG: 0.5 });
     expect(screen.getByText(/Switch the engine off/)).toBeVisible();
   });
 
   test('a failed save can be retried', async () => {
-    const { services, simulate } = await openFromDriveSetup('Recalibrate');
-    await press('Yes, it’s level');
+    const { services, simulateMotion } = await openFromDriveSetup('Recalibrate');
+    await pressControl('Yes, it’s level');
     services.keyValueStore.shouldFailWrites = true;
-    await simulate(2300);
+    await simulateMotion(2300);
     services.keyValueStore.shouldFailWrites = false;
-    await press('Try again');
-    await simulate(2300);
+    await pressControl('Try again');
+    await simulateMotion(2300);
     expect(screen.getByRole('heading', { name: 'Mount check' })).toBeVisible();
   });
 
   test('Cancel stops the sensors', async () => {
     const { services } = await openFromDriveSetup('Recalibrate');
-    await press('Yes, it’s level');
-    await press('Cancel');
+    await pressControl('Yes, it’s level');
+    await pressControl('Cancel');
     expect(services.motionSource.isRunning).toBe(false);
   });
 });
@@ -67,17 +73,19 @@ describe('Calibration', () => {
 describe('Mount check', () => {
   test('Done does not reach Live before the disclaimer is accepted', async () => {
     await openFromDriveSetup('Mount check', {}, false);
-    await press('Done');
+    await pressControl('Done');
     expect(screen.getByRole('button', { name: 'I understand' })).toBeVisible();
   });
 
   test('Re-level replaces gravityRef and keeps gyroBias', async () => {
     const gyroBias = { x: 0.001, y: 0, z: 0 };
     const calibration = { ...getLevelCalibration(UPRIGHT_MOUNT), gyroBias };
-    const { simulate, readVehicle } = await openFromDriveSetup('Mount check', { calibration });
-    await press('Re-level');
-    await press('Yes, it’s level');
-    await simulate(2300, { mount: { ...UPRIGHT_MOUNT, leanBackDeg: 30 } });
+    const { simulateMotion, readVehicle } = await openFromDriveSetup('Mount check', {
+      calibration,
+    });
+    await pressControl('Re-level');
+    await pressControl('Yes, it’s level');
+    await simulateMotion(2300, { mount: { ...UPRIGHT_MOUNT, leanBackDeg: 30 } });
     expect((await readVehicle()).calibration).toMatchObject({
       gyroBias,
       gravityRef: { z: expect.closeTo(0.5) },
@@ -92,7 +100,7 @@ describe('Mount check', () => {
 
   test('the buttons reach a degree inside the snap range', async () => {
     const { readVehicle } = await openFromDriveSetup('Mount check');
-    await press('Turn 1 degree right');
+    await pressControl('Turn 1 degree right');
     expect((await readVehicle()).mountYawDeg).toBe(1);
   });
 
@@ -104,18 +112,18 @@ describe('Mount check', () => {
   });
 
   test('stalled sensors show dashes instead of the last angles', async () => {
-    const { simulate } = await openFromDriveSetup('Mount check');
-    await simulate(1000);
+    const { simulateMotion } = await openFromDriveSetup('Mount check');
+    await simulateMotion(1000);
     await advanceTime(2100);
     expect(screen.getByTestId('mount-roll')).toHaveTextContent('– –');
   });
 
   test('Find forward sets the dial from a straight start', async () => {
     const mount = { ...UPRIGHT_MOUNT, yawDeg: 45 };
-    const { simulate, readVehicle } = await openFromDriveSetup('Mount check');
-    await press('Find forward');
-    await simulate(2500, { mount });
-    await simulate(5000, { mount, longitudinalG: 0.2 });
+    const { simulateMotion, readVehicle } = await openFromDriveSetup('Mount check');
+    await pressControl('Find forward');
+    await simulateMotion(2500, { mount });
+    await simulateMotion(5000, { mount, longitudinalG: 0.2 });
     expect(Math.abs((await readVehicle()).mountYawDeg - 45)).toBeLessThanOrEqual(2);
   });
 
@@ -123,22 +131,22 @@ describe('Mount check', () => {
     const mount = { ...UPRIGHT_MOUNT, yawDeg: 45 };
     // prettier-ignore
     const startAndStop: [number, number][] = [[0, 0], [0.6, 0.2], [4, 0.2], [5, -0.2], [8.4, -0.2], [9, 0]];
-    const { simulate } = await openFromDriveSetup('Mount check');
-    await press('Find forward');
-    await simulate(2500, { mount });
-    await simulate(14_000, elapsedMs => ({
+    const { simulateMotion } = await openFromDriveSetup('Mount check');
+    await pressControl('Find forward');
+    await simulateMotion(2500, { mount });
+    await simulateMotion(14_000, elapsedMs => ({
       mount,
       longitudinalG: interpolateKeyframes(startAndStop, elapsedMs / 1000),
     }));
-    await press('OK');
+    await pressControl('OK');
     expect(screen.getByTestId('mount-pitch')).toHaveTextContent('~0°');
   });
 
   test('Find forward refuses a turn and says why', async () => {
-    const { simulate } = await openFromDriveSetup('Mount check');
-    await press('Find forward');
-    await simulate(2500);
-    await simulate(5000, { longitudinalG: 0.15, lateralG: 0.2 });
+    const { simulateMotion } = await openFromDriveSetup('Mount check');
+    await pressControl('Find forward');
+    await simulateMotion(2500);
+    await simulateMotion(5000, { longitudinalG: 0.15, lateralG: 0.2 });
     expect(screen.getByText(/The vehicle turned/)).toBeVisible();
   });
 });

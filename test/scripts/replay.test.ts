@@ -29,7 +29,7 @@ function writeInput(rows: string[], setup: object = SETUP) {
   writeFileSync(join(directory, 'setup.json'), JSON.stringify(setup));
 }
 
-function replay(output: string) {
+function replayRecording(output: string) {
   return runReplay([...FILE_NAMES, '--output', output], directory);
 }
 
@@ -66,7 +66,7 @@ test('the command reports a malformed file in one line and fails', () => {
 
 test('dropped samples get rows: held, then settling, then empty', () => {
   writeInput([...createRows(0, 1000, SLOPE), ...createRows(1000, 4000, 'NaN,0,1,0,0,0')]);
-  const rows = replay('readings').split('\n');
+  const rows = replayRecording('readings').split('\n');
   expect(rows).toHaveLength(201);
   expect(rows).toEqual(
     expect.arrayContaining([
@@ -80,12 +80,12 @@ test('dropped samples get rows: held, then settling, then empty', () => {
 
 test('a gap in t_ms restarts the filters', () => {
   writeInput([...createRows(0, 1000, LEVEL), `5000,${SLOPE}`]);
-  expect(replay('readings').split('\n').at(-1)).toBe(`5000,valid,${SLOPE_VALUES}`);
+  expect(replayRecording('readings').split('\n').at(-1)).toBe(`5000,valid,${SLOPE_VALUES}`);
 });
 
 test('a face-down phone has only the documented statuses, and no values', () => {
   writeInput(createRows(0, 3000, '0,0,-1,0,0,0'));
-  const rows = replay('readings').split('\n').slice(1);
+  const rows = replayRecording('readings').split('\n').slice(1);
   expect(rows.filter(row => !/^\d+,(settling|noReading),,,,$/.test(row))).toEqual([]);
   expect(rows.at(-1)).toBe('2980,noReading,,,,');
 });
@@ -110,7 +110,7 @@ test('the summary has the moments that a drive session finds in the same samples
   writeInput(rows);
 
   expect(moments.length).toBeGreaterThan(1);
-  expect(JSON.parse(replay('summary'))).toEqual({
+  expect(JSON.parse(replayRecording('summary'))).toEqual({
     peakGripPct,
     peakTipPct,
     moments: moments.map(moment => ({ ...moment, id: expect.any(String), driveId: 'replay' })),
@@ -122,7 +122,7 @@ test('calibration works on a setup without one', () => {
     ...SETUP,
     vehicle: { ...CALIBRATED_VEHICLE, calibration: null },
   });
-  expect(JSON.parse(replay('calibration'))).toEqual({
+  expect(JSON.parse(replayRecording('calibration'))).toEqual({
     calibration: {
       gravityRef: { x: 0, y: 0, z: 1 },
       gyroBias: { x: 0, y: 0, z: 0 },
@@ -135,7 +135,10 @@ test('calibration works on a setup without one', () => {
 
 test('a calibration that never succeeds is null', () => {
   writeInput(createRows(0, 3000, '0,0,0,0,0,0'));
-  expect(JSON.parse(replay('calibration'))).toMatchObject({ calibration: null, durationMs: null });
+  expect(JSON.parse(replayRecording('calibration'))).toMatchObject({
+    calibration: null,
+    durationMs: null,
+  });
 });
 
 test('a setup may omit later fields and add unknown keys', () => {
@@ -150,7 +153,7 @@ test('a setup may omit later fields and add unknown keys', () => {
     note: 'day 2',
     vehicle: { ...CALIBRATED_VEHICLE, ...laterFields },
   });
-  expect(replay('readings')).toContain(SLOPE_VALUES);
+  expect(replayRecording('readings')).toContain(SLOPE_VALUES);
 });
 
 test.each([
@@ -160,10 +163,10 @@ test.each([
   ['wet is missing', { ...SETUP, wet: undefined }],
 ])('an invalid setup names %s', (expectedMessage, setup) => {
   writeInput([`0,${LEVEL}`], setup);
-  expect(() => replay('readings')).toThrow(expectedMessage);
+  expect(() => replayRecording('readings')).toThrow(expectedMessage);
 });
 
 test('an unknown output is refused', () => {
   writeInput([`0,${LEVEL}`]);
-  expect(() => replay('moments')).toThrow('--output');
+  expect(() => replayRecording('moments')).toThrow('--output');
 });

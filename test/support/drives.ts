@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createSampleDrive } from '../../dev/sampleData/history';
 import { interpolateKeyframes } from '../../dev/simulator/keyframes';
-import { advanceTime, press, renderApp } from './renderApp';
+import { advanceTime, pressControl, renderApp } from './renderApp';
 
 /** 14 s of driving with one corner that peaks at `gripPct` on dry tarmac (μ = 0.85). */
 export function createCorner(gripPct: number) {
@@ -33,7 +33,7 @@ export async function pressByTestId(testId: string, index = 0) {
 }
 
 export async function openPastDrive() {
-  await press('Options for Trail rig');
-  await press('Past drives');
+  await pressControl('Options for Trail rig');
+  await pressControl('Past drives');
   await pressByTestId('drive-row');
 }

@@ -44,8 +44,13 @@ export async function advanceTime(durationMs = 0) {
   );
 }
 
-export async function press(name: string | RegExp, role = 'button') {
+export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+export async function typeText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
 
@@ -91,7 +96,7 @@ export async function renderApp({
   const simulator = new VehicleSimulator();
 
   /** Feeds the sensors for `durationMs`. A function `input` receives the time since the call. */
-  async function simulate(
+  async function simulateMotion(
     durationMs: number,
     input: Partial<VehicleInput> | ((elapsedMs: number) => Partial<VehicleInput>) = {},
   ) {
@@ -113,7 +118,7 @@ export async function renderApp({
     await advanceTime();
   }
 
-  return { services, simulate, onCommit };
+  return { services, simulateMotion, onCommit };
 }
 
 /** Launches with one calibrated vehicle and opens Live. */
@@ -126,7 +131,7 @@ export async function startDrive(
     settings: { disclaimerAccepted: true, ...settings },
   });
   await openVehicle();
-  await press('Start drive');
+  await pressControl('Start drive');
   return app;
 }
 

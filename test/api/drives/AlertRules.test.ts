@@ -9,7 +9,7 @@ function collectCues(usages: Partial<LimitUsage>[], rules = new AlertRules()) {
   });
 }
 
-function repeat(count: number, ...usages: Partial<LimitUsage>[]) {
+function repeatUsages(count: number, ...usages: Partial<LimitUsage>[]) {
   return Array.from({ length: count }, () => usages).flat();
 }
 
@@ -19,31 +19,31 @@ test.each(['grip', 'tip'])('%s cues follow the rounded number', limit => {
 });
 
 test.each(['grip', 'tip'])('%s wavering between 79 and 81 gives one cue', limit => {
-  const usages = repeat(50, { [`${limit}Pct`]: 81 }, { [`${limit}Pct`]: 79 });
+  const usages = repeatUsages(50, { [`${limit}Pct`]: 81 }, { [`${limit}Pct`]: 79 });
   expect(collectCues(usages)).toEqual([`${limit}Warning at 0`]);
 });
 
 test('grip wavering between 94 and 96 gives one cue', () => {
-  expect(collectCues(repeat(50, { gripPct: 96 }, { gripPct: 94 }))).toEqual(['gripDanger at 0']);
+  expect(collectCues(repeatUsages(50, { gripPct: 96 }, { gripPct: 94 }))).toEqual([
+    'gripDanger at 0',
+  ]);
 });
 
 test('tip wavering between 94 and 96 sounds no more often than steady red', () => {
-  expect(collectCues(repeat(10, { tipPct: 96 }, { tipPct: 94 }))).toEqual([
+  expect(collectCues(repeatUsages(10, { tipPct: 96 }, { tipPct: 94 }))).toEqual([
     'tipDanger at 0',
     'tipDanger at 1600',
   ]);
 });
 
 test('red tip repeats every 1.5 s until it ends', () => {
-  expect(collectCues([...repeat(35, { tipPct: 99 }), ...repeat(50, { tipPct: 85 })])).toEqual([
-    'tipDanger at 0',
-    'tipDanger at 1500',
-    'tipDanger at 3000',
-  ]);
+  expect(
+    collectCues([...repeatUsages(35, { tipPct: 99 }), ...repeatUsages(50, { tipPct: 85 })]),
+  ).toEqual(['tipDanger at 0', 'tipDanger at 1500', 'tipDanger at 3000']);
 });
 
 test('red grip sounds once however long it lasts', () => {
-  expect(collectCues(repeat(600, { gripPct: 120 }))).toEqual(['gripDanger at 0']);
+  expect(collectCues(repeatUsages(600, { gripPct: 120 }))).toEqual(['gripDanger at 0']);
 });
 
 test('falling from red to amber is silent', () => {
@@ -58,18 +58,21 @@ test('a level sounds again after the value has clearly left it', () => {
 });
 
 test('only tip sounds when both reach the same level together', () => {
-  expect(collectCues(repeat(30, { gripPct: 90, tipPct: 85 }))).toEqual(['tipWarning at 0']);
+  expect(collectCues(repeatUsages(30, { gripPct: 90, tipPct: 85 }))).toEqual(['tipWarning at 0']);
 });
 
 test('red grip sounds after the cue of amber tip', () => {
-  expect(collectCues(repeat(30, { gripPct: 110, tipPct: 85 }))).toEqual([
+  expect(collectCues(repeatUsages(30, { gripPct: 110, tipPct: 85 }))).toEqual([
     'tipWarning at 0',
     'gripDanger at 1000',
   ]);
 });
 
 test('grip does not interrupt red tip', () => {
-  const usages = [...repeat(12, { tipPct: 99 }), ...repeat(5, { gripPct: 120, tipPct: 99 })];
+  const usages = [
+    ...repeatUsages(12, { tipPct: 99 }),
+    ...repeatUsages(5, { gripPct: 120, tipPct: 99 }),
+  ];
   expect(collectCues(usages)).toEqual(['tipDanger at 0', 'tipDanger at 1500']);
 });
 

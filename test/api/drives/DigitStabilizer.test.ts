@@ -5,7 +5,10 @@ import { getAlertLevel } from '../../../src/api/limits/advisory';
 import { createValues } from './createPoint';
 
 /** Returns the digits after each of `sampleCount` readings, 20 ms apart. */
-function stabilize(sampleCount: number, getValues: (index: number) => Partial<ReadingValues>) {
+function stabilizeReadings(
+  sampleCount: number,
+  getValues: (index: number) => Partial<ReadingValues>,
+) {
   const stabilizer = new DigitStabilizer();
   return Array.from({ length: sampleCount }, (_, index) =>
     stabilizer.getDigits({
@@ -21,24 +24,24 @@ function countDistinct(items: unknown[]) {
 }
 
 test('digits change five times a second', () => {
-  expect(countDistinct(stabilize(50, index => ({ gripPct: index })))).toBe(5);
+  expect(countDistinct(stabilizeReadings(50, index => ({ gripPct: index })))).toBe(5);
 });
 
 test('a change of alert level shows at once', () => {
-  const digits = stabilize(3, index => ({ tipPct: [80, 81, 96][index] }));
+  const digits = stabilizeReadings(3, index => ({ tipPct: [80, 81, 96][index] }));
   expect(digits.map(({ tipPct }) => tipPct)).toEqual([80, 81, 96]);
 });
 
 test('percentages are capped at 150', () => {
-  expect(stabilize(1, () => ({ gripPct: 168 }))[0].gripPct).toBe(150);
+  expect(stabilizeReadings(1, () => ({ gripPct: 168 }))[0].gripPct).toBe(150);
 });
 
 test('a slightly negative angle is 0, not -0', () => {
-  expect(stabilize(1, () => ({ rollDeg: -0.2 }))[0].rollDeg).toBe(0);
+  expect(stabilizeReadings(1, () => ({ rollDeg: -0.2 }))[0].rollDeg).toBe(0);
 });
 
 test.each([30.5, 80.5, 95.5])('noise around %d changes no digit once it has settled', pct => {
-  const digits = stabilize(3000, index => {
+  const digits = stabilizeReadings(3000, index => {
     const noise = Math.sin(index / 7);
     return { gripPct: pct + 0.7 * noise, tipPct: pct - 0.7 * noise, rollDeg: 14.5 + 0.2 * noise };
   });
@@ -49,22 +52,25 @@ test.each([30.5, 80.5, 95.5])('noise around %d changes no digit once it has sett
 });
 
 test('the nearer limit does not flicker on level ground', () => {
-  const digits = stabilize(500, index => ({ gripPct: 0.2 + 0.1 * Math.sin(index), tipPct: 0.2 }));
+  const digits = stabilizeReadings(500, index => ({
+    gripPct: 0.2 + 0.1 * Math.sin(index),
+    tipPct: 0.2,
+  }));
   expect(countDistinct(digits)).toBe(1);
 });
 
 test('a value that overshoots settles on its exact rounding', () => {
-  const digits = stabilize(200, index => ({ gripPct: index < 20 ? 49.9 : 49.4 }));
+  const digits = stabilizeReadings(200, index => ({ gripPct: index < 20 ? 49.9 : 49.4 }));
   expect(digits[199].gripPct).toBe(49);
 });
 
 test('a lasting change of one point is shown', () => {
-  const digits = stabilize(400, index => ({ gripPct: index < 200 ? 40 : 41 }));
+  const digits = stabilizeReadings(400, index => ({ gripPct: index < 200 ? 40 : 41 }));
   expect(digits[399].gripPct).toBe(41);
 });
 
 test('the nearer limit is known when both digits are capped', () => {
-  expect(stabilize(1, () => ({ gripPct: 160, tipPct: 190 }))[0].nearer).toBe('tip');
+  expect(stabilizeReadings(1, () => ({ gripPct: 160, tipPct: 190 }))[0].nearer).toBe('tip');
 });
 
 test('the alert level shown is never lower than the true one', () => {
@@ -73,7 +79,7 @@ test('the alert level shown is never lower than the true one', () => {
   fc.assert(
     fc.property(fc.constantFrom(80, 95), offsets, (thresholdPct, offsetsPct) => {
       const values = offsetsPct.map(offsetPct => thresholdPct + offsetPct);
-      return stabilize(values.length, index => ({ tipPct: values[index] })).every(
+      return stabilizeReadings(values.length, index => ({ tipPct: values[index] })).every(
         ({ tipPct }, index) =>
           levels.indexOf(getAlertLevel(tipPct!)) >= levels.indexOf(getAlertLevel(values[index])),
       );

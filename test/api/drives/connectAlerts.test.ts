@@ -4,7 +4,7 @@ import { DriveHarness, getRollForTipPct } from './driveHarness';
 
 const RED_TIP = { rollDeg: getRollForTipPct(98) };
 
-function connect() {
+function connectHarness() {
   const harness = new DriveHarness();
   const settings = { ...DEFAULT_SETTINGS };
   const tones: string[] = [];
@@ -26,7 +26,7 @@ test.each([
   [false, true],
   [false, false],
 ])('obeys soundEnabled %s and vibrationEnabled %s', async (soundEnabled, vibrationEnabled) => {
-  const { harness, settings, tones, vibrations } = connect();
+  const { harness, settings, tones, vibrations } = connectHarness();
   Object.assign(settings, { soundEnabled, vibrationEnabled });
   await harness.drive(1000, RED_TIP);
   expect(tones).toEqual(soundEnabled ? ['tipDanger'] : []);
@@ -34,7 +34,7 @@ test.each([
 });
 
 test('pausing, resuming and ending are silent', async () => {
-  const { harness, tones } = connect();
+  const { harness, tones } = connectHarness();
   await harness.drive(1000);
   harness.session.pause();
   await harness.drive(5000, RED_TIP);
@@ -46,14 +46,14 @@ test('pausing, resuming and ending are silent', async () => {
 });
 
 test('a long stall gives the lost cue once', async () => {
-  const { harness, tones } = connect();
+  const { harness, tones } = connectHarness();
   await harness.drive(1000);
   await harness.withholdSamples(10_000);
   expect(tones).toEqual(['readingLost']);
 });
 
 test('a brief stall is silent', async () => {
-  const { harness, tones } = connect();
+  const { harness, tones } = connectHarness();
   await harness.drive(1000);
   await harness.withholdSamples(1000);
   await harness.drive(1000);
@@ -61,21 +61,21 @@ test('a brief stall is silent', async () => {
 });
 
 test('sensors that become unavailable give the lost cue', async () => {
-  const { harness, tones } = connect();
+  const { harness, tones } = connectHarness();
   await harness.drive(1000);
   harness.listener?.onUnavailable();
   expect(tones).toEqual(['readingLost']);
 });
 
 test('a change to a slicker surface sounds at once', async () => {
-  const { harness, tones } = connect();
+  const { harness, tones } = connectHarness();
   await harness.drive(1000, { rollDeg: 20 });
   harness.session.setCondition({ surface: 'mud', wet: true });
   expect(tones).toEqual(['gripDanger']);
 });
 
 test('nothing plays after disconnecting', async () => {
-  const { harness, tones, disconnect } = connect();
+  const { harness, tones, disconnect } = connectHarness();
   disconnect();
   await harness.drive(1000, RED_TIP);
   expect(tones).toEqual([]);

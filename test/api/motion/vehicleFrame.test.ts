@@ -52,7 +52,7 @@ describe('createVehicleFrame', () => {
 });
 
 describe('getMountYawAfterRelevelDeg', () => {
-  function relevel(fromLeanDeg: number, toLeanDeg: number, rotationDeg: number) {
+  function relevelMount(fromLeanDeg: number, toLeanDeg: number, rotationDeg: number) {
     const calibration = getLevelCalibration({ yawDeg: 0, leanBackDeg: fromLeanDeg, rotationDeg });
     return getMountYawAfterRelevelDeg(
       { calibration, mountYawDeg: 10 },
@@ -61,19 +61,19 @@ describe('getMountYawAfterRelevelDeg', () => {
   }
 
   test('keeps the dial when the heading axis stays the same', () => {
-    expect(relevel(20, 24, 90)).toBe(10);
+    expect(relevelMount(20, 24, 90)).toBe(10);
   });
 
   test('keeps the dial of a portrait phone that crosses the flat boundary', () => {
-    expect(relevel(64, 66, 0)).toBe(10);
+    expect(relevelMount(64, 66, 0)).toBe(10);
   });
 
   test('turns the dial by 90° for a landscape phone that crosses the flat boundary', () => {
-    expect(relevel(64, 66, 90)).toBe(-80);
+    expect(relevelMount(64, 66, 90)).toBe(-80);
   });
 
   test('keeps the dial after a remount from upright to flat', () => {
-    expect(relevel(10, 90, 90)).toBe(10);
+    expect(relevelMount(10, 90, 90)).toBe(10);
   });
 });
 
